@@ -1,0 +1,33 @@
+import { z } from "zod";
+import { LIMITS } from "../limits";
+import { line } from "./text";
+
+export const idSchema = z.guid().overwrite((id) => id.toLowerCase());
+
+/** The query of every list. Extend it with the list's own filters. */
+export const listQuerySchema = z.object({
+  limit: z.coerce.number<number>().int().min(1).max(LIMITS.pageSize.max).default(LIMITS.pageSize.usual),
+  cursor: z
+    .string()
+    .regex(/^\d{1,15}$/)
+    .optional(),
+});
+export type ListQuery = z.output<typeof listQuerySchema>;
+
+export const searchSchema = line(LIMITS.searchCharacters).optional();
+
+export const listOf = <Item extends z.ZodType>(item: Item) =>
+  z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+
+export interface List<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export const wholeList = <Item>(items: Item[]): List<Item> => ({ items, nextCursor: null });
+
+/** Makes a page from up to `limit + 1` rows. The cursor is the row's serial number, which no two rows share. */
+export function pageOf<Row extends { seq: number }>(rows: Row[], limit: number): List<Row> {
+  const items = rows.slice(0, limit);
+  return { items, nextCursor: rows.length > limit ? String(items.at(-1)?.seq) : null };
+}

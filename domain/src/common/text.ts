@@ -1,0 +1,36 @@
+import { countGraphemes } from "unicode-segmenter/grapheme";
+import { z } from "zod";
+import { because } from "./validation";
+
+// Control codes, direction overrides and half surrogates: invisible, and unsafe in a database or a page.
+// eslint-disable-next-line no-control-regex
+const UNPRINTABLE = /[\u0000-\u0008\u000B-\u001F\u007F-\u009F\u202A-\u202E\u2066-\u2069\uFEFF\uD800-\uDFFF]/gu;
+
+// The longest emoji takes 15 code units. Anything longer is a pile of combining marks.
+const MOST_UNITS_A_CHARACTER = 16;
+
+/** Characters as a reader counts them: a syllable or an emoji is one, however it was composed. */
+export const countCharacters = (text: string): number => countGraphemes(text);
+
+export function tidyParagraphs(text: string): string {
+  return text.replace(/\r\n?/g, "\n").replace(UNPRINTABLE, "").normalize("NFC").trim();
+}
+
+export const tidyLine = (text: string): string => tidyParagraphs(text).replace(/\s+/g, " ");
+
+function limitedText(tidy: (text: string) => string, most: number) {
+  const fits = (text: string) =>
+    text.length <= most || (text.length <= most * MOST_UNITS_A_CHARACTER && countCharacters(text) <= most);
+  const shown = most.toLocaleString("en-US");
+  return z
+    .string()
+    .overwrite(tidy)
+    .refine(fits, because({ ko: `${shown}자까지 쓸 수 있습니다.`, en: `Use at most ${shown} characters.` }))
+    .meta({ description: `At most ${shown} characters` });
+}
+
+/** One line of a person's text, tidied. Add `.min(1)` where it is required. */
+export const line = (mostCharacters: number) => limitedText(tidyLine, mostCharacters);
+
+/** A person's text with its line breaks, tidied. */
+export const paragraphs = (mostCharacters: number) => limitedText(tidyParagraphs, mostCharacters);
