@@ -14,6 +14,8 @@ export const LIMITS = {
   photos: 60,
   clips: 10,
   clipSeconds: 60,
+  onsiteItems: 100,
+  captionCharacters: 60,
   uploadBytes: 500 * 1024 * 1024,
   picturePixels: 256_000_000,
   jsonBodyBytes: 512 * 1024,

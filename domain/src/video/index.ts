@@ -1,1 +1,5 @@
-export {};
+export * from "./endpoints";
+export * from "./film";
+export * from "./media";
+export * from "./music";
+export * from "./refusals";
