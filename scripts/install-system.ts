@@ -30,6 +30,7 @@ const TO_TEST: Need[] = [
   { name: "OpenSSL", present: () => findProgram("openssl"), apt: ["openssl"], brew: "openssl" },
   { name: "Poppler", present: () => findProgram("pdftotext"), apt: ["poppler-utils"], brew: "poppler" },
   { name: "unzip", present: () => findProgram("unzip"), apt: ["unzip"], brew: "unzip" },
+  { name: "ps", present: () => findProgram("ps"), apt: ["procps"] },
   {
     name: "Kannel",
     present: () => findProgram("bearerbox") && existsSync("/usr/lib/kannel/test/fakesmsc"),
