@@ -19,6 +19,7 @@ export const LIMITS = {
   uploadBytes: 500 * 1024 * 1024,
   picturePixels: 256_000_000,
   jsonBodyBytes: 512 * 1024,
+  writesAMinute: 12_000,
   pageSize: { usual: 50, max: 300 },
   signInCodeMs: 10 * MINUTE,
   signInTries: 5,

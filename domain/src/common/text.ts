@@ -3,7 +3,6 @@ import { z } from "zod";
 import { because } from "./validation";
 
 // Control codes, direction overrides and half surrogates: invisible, and unsafe in a database or a page.
-// eslint-disable-next-line no-control-regex
 const UNPRINTABLE = /[\u0000-\u0008\u000B-\u001F\u007F-\u009F\u202A-\u202E\u2066-\u2069\uFEFF\uD800-\uDFFF]/gu;
 
 // The longest emoji takes 15 code units. Anything longer is a pile of combining marks.

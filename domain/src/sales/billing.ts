@@ -7,3 +7,7 @@ export type Settlement = z.infer<typeof settlementSchema>;
 export function isBilled(sale: { status?: string | null; settlement: Settlement }): boolean {
   return sale.settlement !== "refunded" && sale.status !== "cancelled" && sale.status !== "failed";
 }
+
+/** The services that are sold once a hall. */
+export const addOnSchema = z.enum(["video", "monitor"]);
+export type AddOn = z.infer<typeof addOnSchema>;

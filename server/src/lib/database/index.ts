@@ -1,0 +1,4 @@
+export * from "./connect";
+export * from "./like";
+export * from "./migrate";
+export type * from "./tables";

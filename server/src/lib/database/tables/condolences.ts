@@ -1,0 +1,19 @@
+import type { Generated, GeneratedAlways } from "kysely";
+import type { Instant } from "./columns";
+
+export interface CondolenceTables {
+  condolences: {
+    id: Generated<string>;
+    seq: GeneratedAlways<number>;
+    hallId: string;
+    kind: "message" | "inperson" | "remote";
+    name: string;
+    phone: string | null;
+    phoneFromGuest: Generated<boolean>;
+    relation: string | null;
+    body: string | null;
+    hidden: Generated<boolean>;
+    familyOnly: Generated<boolean>;
+    createdAt: Instant;
+  };
+}

@@ -1,0 +1,7 @@
+import type { Route } from "./http";
+import type { Queue } from "./jobs";
+
+export interface Feature {
+  routes: Route[];
+  queues?: Queue[];
+}

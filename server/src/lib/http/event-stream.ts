@@ -1,0 +1,55 @@
+import { LIMITS, MINUTE_MS, type LiveEvent, type LiveTopic } from "@memorial/domain";
+import { PassThrough, type Readable } from "node:stream";
+import type { RequestContext } from "./route";
+
+// A listener this far behind has stalled. It reconnects and reads afresh.
+const MOST_UNSENT_BYTES = 256 * 1024;
+
+export type SendEvent = (name: string, data: unknown) => void;
+
+interface Listener {
+  hallId: string;
+  /** Throws once the listener has lost access. It runs each minute, and before an event of the `guardedBy` topic. */
+  checkAccess(): Promise<unknown>;
+  guardedBy: LiveTopic;
+  onOpen(send: SendEvent): unknown;
+  onEvent(send: SendEvent, event: LiveEvent): unknown;
+  onHeartbeat(send: SendEvent): unknown;
+}
+
+/** A hall's live events as a server-sent stream. It ends when access does, or when events may have been missed. */
+export function eventStream({ reply, events }: RequestContext, listener: Listener): Readable {
+  const stream = new PassThrough();
+  let steps: Promise<unknown> = Promise.resolve();
+
+  const send: SendEvent = (name, data) => {
+    if (stream.writableLength > MOST_UNSENT_BYTES) stream.destroy();
+    else if (stream.writable) stream.write(`event: ${name}\ndata: ${JSON.stringify(data)}\n\n`);
+  };
+  const inTurn = (step: () => unknown) => {
+    steps = steps.then(() => stream.writable && step()).catch(() => stream.end());
+  };
+
+  const timers = [
+    setInterval(() => inTurn(() => listener.onHeartbeat(send)), LIMITS.heartbeatMs),
+    setInterval(() => inTurn(() => listener.checkAccess()), MINUTE_MS),
+  ];
+  const subscriptions = [
+    events.onGap(() => stream.end()),
+    events.onHall(listener.hallId, (event) => {
+      if (event.topic === listener.guardedBy) inTurn(() => listener.checkAccess());
+      inTurn(() => listener.onEvent(send, event));
+    }),
+  ];
+  stream.once("close", () => {
+    timers.forEach(clearInterval);
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+  });
+
+  // Access may have ended between the route's own check and the subscription.
+  inTurn(() => listener.checkAccess());
+  inTurn(() => listener.onOpen(send));
+  if (reply.request.method === "HEAD" || reply.raw.destroyed) stream.end().resume();
+  reply.type("text/event-stream; charset=utf-8").header("x-accel-buffering", "no");
+  return stream;
+}

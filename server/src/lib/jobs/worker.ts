@@ -1,0 +1,91 @@
+import { setMaxListeners } from "node:events";
+import type PgBoss from "pg-boss";
+import type { Context } from "../context";
+import { SILENCE_SECONDS, type Queue } from "./queue";
+
+const HEARTBEAT_MS = (SILENCE_SECONDS * 1000) / 5;
+// New jobs wake a worker at once. Polling finds only retries and scheduled jobs.
+const POLL_MS = 1000;
+
+/** Works the queues until stopped. pg-boss's own loop would rest between jobs and can't tell a crash from a long job. */
+export function startWorker(ctx: Context, queues: Queue[]): { stop(): Promise<void> } {
+  const { jobStore, log } = ctx;
+  const stopping = new AbortController();
+  const running = new Map<string, Promise<void>>();
+  const fetching = new Set<Promise<void>>();
+  const warn = (err: unknown) => log.warn({ err }, "job store");
+  setMaxListeners(0, stopping.signal);
+
+  async function perform(queue: Queue, job: PgBoss.JobWithMetadata) {
+    try {
+      await queue.run(ctx, job.data, { signal: stopping.signal, isLast: job.retryCount >= job.retryLimit });
+    } catch (err) {
+      if (!stopping.signal.aborted) log.warn({ err, queue: queue.name, job: job.id }, "job failed");
+      return void (await jobStore.fail(queue.name, job.id));
+    }
+    await jobStore.complete(queue.name, job.id);
+  }
+
+  function work(queue: Queue) {
+    let free = queue.concurrency ?? 1;
+    let woken = false;
+    let busy = false;
+
+    async function takeJobs() {
+      while (woken && free > 0 && !stopping.signal.aborted) {
+        woken = false;
+        for (const job of await jobStore.fetch<object>(queue.name, { batchSize: free, includeMetadata: true })) {
+          free--;
+          const done = () => {
+            running.delete(job.id);
+            free++;
+            wake();
+          };
+          running.set(job.id, perform(queue, job).catch(warn).finally(done));
+        }
+      }
+      busy = false;
+    }
+
+    function wake() {
+      woken = true;
+      if (busy) return;
+      busy = true;
+      const taking = takeJobs()
+        .catch((err: unknown) => {
+          busy = false;
+          warn(err);
+        })
+        .finally(() => fetching.delete(taking));
+      fetching.add(taking);
+    }
+
+    const poll = setInterval(wake, POLL_MS);
+    const unsubscribe = ctx.events.onQueued(queue.name, wake);
+    stopping.signal.addEventListener("abort", () => {
+      clearInterval(poll);
+      unsubscribe();
+    });
+    wake();
+  }
+
+  async function beat() {
+    if (running.size > 0) {
+      const alive =
+        "update pgboss.job set started_on = now() where name = any($1) and id = any($2) and state = 'active'";
+      await ctx.pool.query(alive, [queues.map((queue) => queue.name), [...running.keys()]]);
+    }
+    await jobStore.expire();
+  }
+
+  const heartbeat = setInterval(() => void beat().catch(warn), HEARTBEAT_MS);
+  queues.forEach(work);
+  return {
+    async stop() {
+      stopping.abort();
+      await Promise.all(fetching);
+      await Promise.all(running.values());
+      clearInterval(heartbeat);
+    },
+  };
+}

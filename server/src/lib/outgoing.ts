@@ -1,0 +1,98 @@
+import type { LiveTopic, SendFailure } from "@memorial/domain";
+import { randomUUID } from "node:crypto";
+import { transact, type Context } from "./context";
+import { publish } from "./events";
+import { enqueue, type Queue } from "./jobs";
+
+export interface NewMessage {
+  to: string;
+  text: string;
+  channel?: "sms" | "email";
+  subject?: string;
+}
+
+interface Purpose {
+  hallId?: string;
+  /** The live topic that hears of each change of status. */
+  topic?: LiveTopic;
+  /** Goes ahead of bulk sends, as a sign-in code must. */
+  urgent?: boolean;
+}
+
+/** Queues texts or e-mails in the context's transaction, and returns their ids in the same order. */
+export async function queueMessages(ctx: Context, messages: NewMessage[], purpose: Purpose = {}): Promise<string[]> {
+  if (messages.length === 0) return [];
+  const { hallId, topic, urgent } = purpose;
+  const createdAt = ctx.clock.now();
+  const rows = messages.map(({ to, text, channel = "sms", subject }) => ({
+    id: randomUUID(),
+    hallId,
+    topic,
+    channel,
+    recipient: to,
+    subject,
+    sealedText: ctx.secrets.seal(text),
+    createdAt,
+  }));
+  await ctx.db.insertInto("outgoingMessages").values(rows).execute();
+  const jobs = rows.map(({ id }) => ({ id }));
+  await enqueue(ctx, outgoingQueue, jobs, { priority: urgent ? 1 : 0 });
+  return rows.map((row) => row.id);
+}
+
+/** Queues again those of the messages that failed, and returns their ids. */
+export async function retryMessages(ctx: Context, ids: string[]): Promise<string[]> {
+  if (ids.length === 0) return [];
+  const retried = await ctx.db
+    .updateTable("outgoingMessages")
+    .set({ status: "queued", failure: null, failureDetail: null, handedOverAt: null, sentAt: null })
+    .where("id", "in", ids)
+    .where("status", "=", "failed")
+    .returning("id")
+    .execute();
+  await enqueue(ctx, outgoingQueue, retried);
+  return retried.map((row) => row.id);
+}
+
+/** Records how a message ended. A failure can follow "sent", as a delivery report does, but not the other way round. */
+export function concludeMessage(ctx: Context, id: string, failure: SendFailure | null, detail?: string): Promise<void> {
+  return transact(ctx, async (tx) => {
+    const message = await tx.db
+      .updateTable("outgoingMessages")
+      .set(failure ? { status: "failed", failure, failureDetail: detail } : { status: "sent", sentAt: tx.clock.now() })
+      .where("id", "=", id)
+      .where("status", "!=", "failed")
+      .returning(["hallId", "topic"])
+      .executeTakeFirst();
+    if (message?.hallId && message.topic) await publish(tx, { hallId: message.hallId, topic: message.topic });
+  });
+}
+
+export const outgoingQueue: Queue<{ id: string }> = {
+  name: "outgoing",
+  concurrency: 4,
+  // With the doubling wait, a gateway may be down for about a day.
+  retries: 16,
+
+  async run(ctx, { id }, { isLast }) {
+    const queued = ctx.db.updateTable("outgoingMessages").where("id", "=", id).where("status", "=", "queued");
+    const message = await queued
+      .set({ handedOverAt: ctx.clock.now() })
+      .where("handedOverAt", "is", null)
+      .returningAll()
+      .executeTakeFirst();
+    if (!message) {
+      // Handed over and still queued: the worker died before it heard back, and the text may have gone.
+      const inDoubt = await queued.set({ failure: "unconfirmed" }).returning("id").executeTakeFirst();
+      return inDoubt && concludeMessage(ctx, id, "unconfirmed");
+    }
+
+    const { channel, recipient: to, subject } = message;
+    const text = ctx.secrets.unseal(message.sealedText);
+    const { outcome, detail } = await ctx.gateways[channel].send({ id, channel, to, subject, text });
+    if (outcome !== "down") return concludeMessage(ctx, id, outcome === "sent" ? null : outcome, detail);
+    if (isLast) return concludeMessage(ctx, id, "unreachable", detail);
+    await queued.set({ handedOverAt: null }).execute();
+    throw new Error(`The ${channel} gateway is down: ${detail}`);
+  },
+};

@@ -1,0 +1,4 @@
+import type { Feature } from "../lib/feature";
+
+export const noticeFeature: Feature = { routes: [] };
+export { createDraftNotice } from "./draft";

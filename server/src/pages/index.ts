@@ -1,0 +1,3 @@
+export * from "./field";
+export * from "./frame";
+export * from "./refusal-page";

@@ -1,0 +1,7 @@
+import type { FuneralHome } from "@memorial/domain";
+import type { Context } from "../lib/context";
+
+/** Null until it is set up, which an admin added from the command line may not have done yet. */
+export async function readFuneralHome({ db }: Context): Promise<FuneralHome | null> {
+  return (await db.selectFrom("funeralHome").select(["name", "address", "phone"]).executeTakeFirst()) ?? null;
+}

@@ -1,0 +1,22 @@
+import { expect, test } from "vitest";
+import { checkReachability, readSettings } from "../../src/lib/settings";
+
+const start = (env, options?) => () => checkReachability(readSettings(env, options));
+const SMS_URL = "http://127.0.0.1:13013/cgi-bin/sendsms";
+
+test("the defaults are a private trial on port 4300", () => {
+  expect(readSettings({})).toMatchObject({ publicUrl: "http://127.0.0.1:4300", isPublic: false, emailSignIn: true });
+});
+
+test("a bad setting is named", () => {
+  expect(start({ PORT: "many" })).toThrow(/^PORT/);
+  expect(start({ PUBLIC_URL: "memorial.example" })).toThrow(/^PUBLIC_URL/);
+});
+
+test("a public server needs a text gateway, and texts need a public address, unless it is a trial", () => {
+  expect(start({ HOST: "0.0.0.0" })).toThrow(/SMS_URL/);
+  expect(start({ PUBLIC_URL: "https://memorial.example" })).toThrow(/SMS_URL/);
+  expect(start({ SMS_URL })).toThrow(/PUBLIC_URL/);
+  expect(start({ HOST: "0.0.0.0" }, { trial: true })).not.toThrow();
+  expect(readSettings({ SMS_URL, PUBLIC_URL: "https://memorial.example" }).emailSignIn).toBe(false);
+});
