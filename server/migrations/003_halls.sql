@@ -5,6 +5,8 @@ create table halls (
   room text not null,
   start_date date not null,
   end_date date not null check (end_date >= start_date),
+  -- When and by whom each of the four facts above was last edited.
+  fact_edits jsonb not null default '{}',
   status text not null default 'active' check (status in ('active', 'closed', 'archived')),
   owner_user_id uuid not null references users,
   created_by uuid not null references users,

@@ -1,5 +1,6 @@
 import { endpoint, listOf, listQuerySchema, searchSchema } from "../common";
-import { hallDetailSchema, hallFactsSchema, hallSchema, hallStatusSchema, newHallSchema } from "./hall";
+import { hallFactsSchema } from "./facts";
+import { hallDetailSchema, hallSchema, hallStatusSchema, newHallSchema } from "./hall";
 
 export const listHalls = endpoint({
   method: "GET",

@@ -1,25 +1,11 @@
 import { z } from "zod";
-import { because, daySchema, instantSchema, line } from "../common";
-import { LIMITS } from "../limits";
+import { because, instantSchema } from "../common";
 import { phoneSchema } from "../recipients";
+import { END_BEFORE_START, hallFactsSchema } from "./facts";
 import { standingSchema } from "./permissions";
 
 export const hallStatusSchema = z.enum(["active", "closed", "archived"]);
 export type HallStatus = z.infer<typeof hallStatusSchema>;
-
-/** The facts that belong to the hall, whichever screen edits them. */
-export const hallFactsSchema = z.object({
-  deceasedName: line(LIMITS.nameCharacters).min(1),
-  room: line(LIMITS.roomCharacters).min(1),
-  startDate: daySchema,
-  endDate: daySchema,
-});
-export type HallFacts = z.infer<typeof hallFactsSchema>;
-
-export const END_BEFORE_START = {
-  ko: "마치는 날은 시작하는 날보다 빠를 수 없습니다.",
-  en: "The end date can't be before the start date.",
-};
 
 export const newHallSchema = hallFactsSchema
   .extend({ chiefMournerPhone: phoneSchema })

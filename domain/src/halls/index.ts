@@ -1,3 +1,4 @@
 export * from "./endpoints";
+export * from "./facts";
 export * from "./hall";
 export * from "./permissions";

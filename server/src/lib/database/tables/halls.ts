@@ -1,6 +1,6 @@
-import type { HallStatus, Role, Wording } from "@memorial/domain";
+import type { FactEdits, HallStatus, Role, Wording } from "@memorial/domain";
 import type { Generated, GeneratedAlways } from "kysely";
-import type { Instant, Json } from "./columns";
+import type { DefaultedJson, Instant, Json } from "./columns";
 
 export interface HallTables {
   halls: {
@@ -10,6 +10,7 @@ export interface HallTables {
     room: string;
     startDate: string;
     endDate: string;
+    factEdits: DefaultedJson<FactEdits>;
     status: Generated<HallStatus>;
     ownerUserId: string;
     createdBy: string;
