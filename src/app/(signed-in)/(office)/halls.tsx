@@ -1,0 +1,1 @@
+export { HallListScreen as default } from "@/features/halls";

@@ -1,0 +1,1 @@
+export { ChooseHallScreen as default } from "@/features/halls";

@@ -1,0 +1,1 @@
+export { HallDockLayout as default } from "@/features/shell";

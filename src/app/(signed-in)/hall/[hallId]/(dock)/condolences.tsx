@@ -1,0 +1,1 @@
+export { CondolencesScreen as default } from "@/features/condolences";

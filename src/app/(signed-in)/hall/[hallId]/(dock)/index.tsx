@@ -1,0 +1,1 @@
+export { HallHomeScreen as default } from "@/features/halls";

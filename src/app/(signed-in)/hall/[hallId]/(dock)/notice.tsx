@@ -1,0 +1,1 @@
+export { NoticeEditorScreen as default } from "@/features/notice";

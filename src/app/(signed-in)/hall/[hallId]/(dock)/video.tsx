@@ -1,0 +1,1 @@
+export { VideoMakerScreen as default } from "@/features/video";

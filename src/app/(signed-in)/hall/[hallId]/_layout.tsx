@@ -1,0 +1,1 @@
+export { HallLayout as default } from "@/features/shell";

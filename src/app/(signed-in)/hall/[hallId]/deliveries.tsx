@@ -1,0 +1,1 @@
+export { DeliveryTrackerScreen as default } from "@/features/deliveries";

@@ -1,0 +1,1 @@
+export { MonitorControlScreen as default } from "@/features/monitor";

@@ -1,0 +1,1 @@
+export { NewHallScreen as default } from "@/features/halls";

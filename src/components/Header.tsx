@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { space } from "@/theme/tokens";
+import { IconButton, type IconButtonProps } from "./Button";
+import { Column, Inline } from "./Layout";
+import { useSurroundings } from "./screen-context";
+import { Text } from "./Text";
+
+export interface HeaderProps {
+  title: string;
+  /** Inside a hall, the deceased and the room unless given. */
+  overline?: string;
+  /** Replaces the layout's back button; `null` removes it. */
+  onBack?: (() => void) | null;
+  /** Round buttons at the end of the header. */
+  actions?: IconButtonProps[];
+  /** Anything else at the end of the header, such as a status. */
+  trailing?: ReactNode;
+}
+
+export function Header({ title, actions = [], trailing, ...own }: HeaderProps) {
+  const { t } = useTranslation();
+  const around = useSurroundings();
+  const { overline = around.overline, onBack = around.onBack } = own;
+  return (
+    <>
+      <Inline gap="md" style={styles.header}>
+        {onBack && <IconButton icon="chevron-back" label={t("back")} onPress={onBack} />}
+        <Column gap="none" grow>
+          {!!overline && (
+            <Text variant="overline" tone="tertiary" numberOfLines={2}>
+              {overline}
+            </Text>
+          )}
+          <Text variant={onBack ? "title" : "display"} heading={1}>
+            {title}
+          </Text>
+        </Column>
+        <Inline>
+          {trailing}
+          {actions.map((action) => (
+            <IconButton key={action.label} {...action} />
+          ))}
+        </Inline>
+      </Inline>
+      {around.banners}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ header: { minHeight: 58, marginBottom: space.xs } });

@@ -1,0 +1,117 @@
+import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Modal, Platform, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { color, radius, size, space } from "@/theme/tokens";
+import { Button, IconButton } from "./Button";
+import { Card } from "./Card";
+import { confirmDiscard } from "./discard";
+import { InSheetContext } from "./Input";
+import { Column, Inline } from "./Layout";
+import { Text } from "./Text";
+import { ToastHost } from "./ToastHost";
+
+export interface SheetProps {
+  /** The children exist only while it is open. Left out, the sheet is open for as long as it is rendered. */
+  open?: boolean;
+  title: string;
+  description?: string;
+  onClose: () => void;
+  /** Adds equal Cancel and Save buttons. Saving does not close the sheet. */
+  onSave?: () => unknown;
+  saveLabel?: string;
+  saveDisabled?: boolean;
+  busy?: boolean;
+  /** Something has been typed, so closing asks first. */
+  dirty?: boolean;
+  /** Leaves out the card around the children. */
+  bare?: boolean;
+  /** Between the card and the buttons: an ActionError, a Delete button. */
+  footer?: ReactNode;
+  children?: ReactNode;
+  testID?: string;
+}
+
+const Paper = ({ style }: BottomSheetBackgroundProps) => <View pointerEvents="none" style={[style, styles.paper]} />;
+
+const Grip = () => <View style={styles.grip} />;
+
+export const Sheet = ({ open = true, ...props }: SheetProps) => (open ? <OpenSheet {...props} /> : null);
+
+function OpenSheet(props: SheetProps) {
+  const { title, description, onClose, onSave, saveLabel, saveDisabled, busy, dirty, bare, footer, children } = props;
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+
+  async function askToClose() {
+    if (!busy && (!dirty || (await confirmDiscard()))) onClose();
+  }
+
+  // The modal brings the focus trap, Escape and Android's back button, and keeps the screen's React context.
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={askToClose}>
+      <GestureHandlerRootView style={styles.scrim}>
+        <Pressable aria-hidden tabIndex={-1} onPress={askToClose} style={StyleSheet.absoluteFill} />
+        <BottomSheet
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          backgroundComponent={Paper}
+          handleComponent={Grip}
+          topInset={insets.top + space.xl}
+          // A browser's drag selects text or scrolls.
+          enableContentPanningGesture={Platform.OS !== "web"}
+          enablePanDownToClose={!dirty && !busy}
+          keyboardBlurBehavior="restore"
+          onClose={onClose}
+          style={{ marginHorizontal: Math.max(0, (width - size.readable) / 2) }}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <InSheetContext value>
+              <Column testID={props.testID} style={[styles.content, { paddingBottom: insets.bottom + space.gutter }]}>
+                <Inline style={styles.heading}>
+                  <Column gap="xs" grow>
+                    <Text variant="heading" heading={2}>
+                      {title}
+                    </Text>
+                    {!!description && <Text variant="secondary">{description}</Text>}
+                  </Column>
+                  {!onSave && <IconButton icon="close" label={t("close")} onPress={askToClose} />}
+                </Inline>
+                {bare || !children ? children : <Card style={styles.card}>{children}</Card>}
+                {footer}
+                {onSave && (
+                  <Inline align="stretch" style={styles.buttons}>
+                    <Button grow variant="secondary" label={t("cancel")} disabled={busy} onPress={askToClose} />
+                    <Button grow label={saveLabel ?? t("save")} busy={busy} disabled={saveDisabled} onPress={onSave} />
+                  </Inline>
+                )}
+              </Column>
+            </InSheetContext>
+          </BottomSheetScrollView>
+        </BottomSheet>
+        <ToastHost />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: color.scrim },
+  paper: { borderTopLeftRadius: radius.hero, borderTopRightRadius: radius.hero, backgroundColor: color.sheet },
+  grip: {
+    alignSelf: "center",
+    width: 40,
+    height: 5,
+    marginVertical: 10,
+    borderRadius: radius.pill,
+    backgroundColor: color.hairline,
+  },
+  content: { paddingHorizontal: space.gutter, paddingTop: space.xs },
+  heading: { paddingLeft: space.xs },
+  card: { gap: space.lg },
+  buttons: { marginTop: space.xs },
+});

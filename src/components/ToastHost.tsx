@@ -1,0 +1,64 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { hideToast, useToastStore } from "@/state/toast";
+import { color, radius, shadow, size, space } from "@/theme/tokens";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+const SHOWN_MS = { plain: 4000, withAction: 8000 };
+
+export function ToastHost() {
+  const { shown } = useToastStore();
+  const { top } = useSafeAreaInsets();
+  const action = shown?.action;
+
+  useEffect(() => {
+    if (!shown) return;
+    AccessibilityInfo.announceForAccessibility(shown.message);
+    const timer = setTimeout(hideToast, shown.action ? SHOWN_MS.withAction : SHOWN_MS.plain);
+    return () => clearTimeout(timer);
+  }, [shown]);
+
+  return (
+    <View aria-live="polite" pointerEvents="box-none" style={[styles.berth, { top: top + space.md }]}>
+      {shown && (
+        <View role="status" testID="toast" pointerEvents={action ? "box-none" : "none"} style={styles.toast}>
+          <Text variant="secondary" tone="onDark" style={styles.message}>
+            {shown.message}
+          </Text>
+          {action && (
+            <Touchable
+              style={styles.action}
+              onPress={() => {
+                hideToast();
+                action.onPress();
+              }}
+            >
+              <Text variant="secondary" tone="onDark" strong style={styles.actionLabel}>
+                {action.label}
+              </Text>
+            </Touchable>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  berth: { position: "absolute", left: space.gutter, right: space.gutter, alignItems: "center" },
+  toast: {
+    ...shadow.raised,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    maxWidth: "100%",
+    paddingHorizontal: space.gutter,
+    borderRadius: radius.tile,
+    backgroundColor: color.dark,
+  },
+  message: { flexShrink: 1, paddingVertical: 13, pointerEvents: "none" },
+  action: { minWidth: size.touch, minHeight: size.touch, alignItems: "flex-end", justifyContent: "center" },
+  actionLabel: { textDecorationLine: "underline" },
+});

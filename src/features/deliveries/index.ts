@@ -1,0 +1,1 @@
+export { DeliveryTrackerScreen } from "./DeliveryTrackerScreen";

@@ -1,0 +1,1 @@
+export { MonitorControlScreen } from "./MonitorControlScreen";

@@ -1,0 +1,2 @@
+export { NoticeEditorScreen } from "./NoticeEditorScreen";
+export { HistoryScreen } from "./HistoryScreen";

@@ -1,0 +1,4 @@
+export { OfficeLayout, SignedInLayout, SignedOutLayout } from "./AccountLayouts";
+export { HallDockLayout, HallLayout } from "./HallLayouts";
+export { Landing } from "./Landing";
+export { RootLayout } from "./RootLayout";

@@ -1,0 +1,1 @@
+export { VideoMakerScreen } from "./VideoMakerScreen";

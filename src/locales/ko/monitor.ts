@@ -1,0 +1,3 @@
+export default {
+  title: "빈소 모니터",
+};

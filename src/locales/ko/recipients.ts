@@ -1,0 +1,3 @@
+export default {
+  title: "받는 분",
+};

@@ -1,0 +1,3 @@
+export default {
+  title: "부고 보내기",
+};

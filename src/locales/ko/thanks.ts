@@ -1,0 +1,3 @@
+export default {
+  title: "감사 인사와 답례",
+};

@@ -1,0 +1,31 @@
+export interface PickedFile {
+  uri: string;
+  name?: string | null;
+  mimeType?: string | null;
+  /** The browser's own file, where the picker gave one. */
+  file?: Blob;
+}
+
+export interface Transfer {
+  url: string;
+  headers: Record<string, string>;
+  signal: AbortSignal;
+  onProgress: (fraction: number) => void;
+}
+
+export interface Outgoing extends Transfer {
+  fields: Record<string, string>;
+  file: PickedFile;
+}
+
+export interface Incoming extends Transfer {
+  fileName: string;
+}
+
+export interface RawAnswer {
+  status: number;
+  text: string;
+}
+
+/** A downloaded file, or the server's refusal. */
+export type Download = { handOver: () => Promise<void> } | RawAnswer;

@@ -1,0 +1,7 @@
+import type { vault as keychain } from "./vault";
+
+export const vault: typeof keychain = {
+  read: async (key) => localStorage.getItem(key),
+  write: async (key, value) => localStorage.setItem(key, value),
+  erase: async (key) => localStorage.removeItem(key),
+};

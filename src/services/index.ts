@@ -1,0 +1,13 @@
+export type { PickedFile } from "@/platform/file-transfer.types";
+export { useAction, useTask, type Action } from "./action";
+export { queryClient, refresh, type Scope } from "./cache";
+export { call } from "./call";
+export { CallError, mishap, toCallError } from "./call-error";
+export { isOnline, useOnline } from "./connection";
+export { reportError } from "./crash-reports";
+export { onEditSaved, queueEdit, useEdits, useEditSaved, useUnsavedEditCount, type EditOf } from "./edit-queue";
+export { dismissEdit } from "./edit-store";
+export { addressOf, downloadAndShare, upload } from "./files";
+export { setResource, useInstallation, useList, useResource } from "./queries";
+export { absoluteUrl, SERVER_URL } from "./server-address";
+export { copyText, openLink, readClipboard, shareText } from "./share";

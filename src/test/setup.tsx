@@ -1,0 +1,33 @@
+import "react-native-gesture-handler/jestSetup";
+
+jest.mock("@react-native-async-storage/async-storage", () => require("@react-native-async-storage/async-storage/jest/async-storage-mock"));
+jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
+jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
+jest.mock("@gorhom/bottom-sheet", () => ({ __esModule: true, ...require("@gorhom/bottom-sheet/mock") }));
+jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));
+jest.mock("@expo/vector-icons/Ionicons", () => "Ionicons");
+jest.mock("expo-glass-effect", () => ({ GlassView: "GlassView", isLiquidGlassAvailable: () => false }));
+jest.mock("expo-image", () => ({ Image: "Image" }));
+jest.mock("expo-localization", () => ({ getLocales: () => [{ languageTag: "ko-KR" }] }));
+jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
+jest.mock("expo/fetch", () => ({ fetch: jest.fn(() => new Promise(() => undefined)) }));
+
+jest.mock("expo-network", () => ({
+  getNetworkStateAsync: async () => ({ isConnected: true }),
+  addNetworkStateListener: () => ({ remove: () => undefined }),
+}));
+
+jest.mock("expo-secure-store", () => {
+  const secrets = new Map();
+  return {
+    getItemAsync: async (key) => secrets.get(key) ?? null,
+    setItemAsync: async (key, value) => void secrets.set(key, value),
+    deleteItemAsync: async (key) => void secrets.delete(key),
+  };
+});
+
+jest.mock("expo-video", () => {
+  const player = { status: "readyToPlay", play: jest.fn(), pause: jest.fn(), addListener: () => ({ remove: () => undefined }) };
+  return { VideoView: "VideoView", useVideoPlayer: () => player };
+});
