@@ -7,14 +7,35 @@ import { ActionError, FormDateField, FormTextField, ListScreen, Row, Sheet, useS
 
 function Halls() {
   const query = useList(listHalls, {}, { scope: "halls" });
-  return <ListScreen title="목록" query={query} items={query.items} empty={{ title: "비어 있음" }} renderItem={({ item }) => <Row title={item.deceasedName} />} />;
+  return (
+    <ListScreen
+      title="목록"
+      query={query}
+      items={query.items}
+      empty={{ title: "비어 있음" }}
+      renderItem={({ item }) => <Row title={item.deceasedName} />}
+    />
+  );
 }
 
 function NewHall({ onClose = () => undefined }) {
   const create = useAction(createHall);
-  const form = useSchemaForm(newHallSchema, { deceasedName: "", room: "1호실", startDate: "2027-01-05", endDate: "2027-01-07", chiefMournerPhone: "010-0000-0001" });
+  const form = useSchemaForm(newHallSchema, {
+    deceasedName: "",
+    room: "1호실",
+    startDate: "2027-01-05",
+    endDate: "2027-01-07",
+    chiefMournerPhone: "010-0000-0001",
+  });
   return (
-    <Sheet title="새 추모관" dirty={form.formState.isDirty} busy={create.busy} onClose={onClose} onSave={form.handleSubmit((body) => create.run({ body }))} footer={<ActionError action={create} />}>
+    <Sheet
+      title="새 추모관"
+      dirty={form.formState.isDirty}
+      busy={create.busy}
+      onClose={onClose}
+      onSave={form.handleSubmit((body) => create.run({ body }))}
+      footer={<ActionError action={create} />}
+    >
       <FormTextField control={form.control} name="deceasedName" label="고인" mostCharacters={40} />
       <FormDateField control={form.control} name="startDate" label="시작" />
     </Sheet>

@@ -27,7 +27,16 @@ export const aHall = (changes: Partial<HallDetail> = {}): HallDetail => ({
   portraitUrl: null,
   noticeState: "draft",
   videoState: null,
-  counts: { noticesSent: 0, mediaItems: 0, messages: 0, visits: 0, thanked: 0, gifts: 0, giftsDelivered: 0, displays: 0 },
+  counts: {
+    noticesSent: 0,
+    mediaItems: 0,
+    messages: 0,
+    visits: 0,
+    thanked: 0,
+    gifts: 0,
+    giftsDelivered: 0,
+    displays: 0,
+  },
   ...changes,
 });
 

@@ -1,6 +1,8 @@
 import "react-native-gesture-handler/jestSetup";
 
-jest.mock("@react-native-async-storage/async-storage", () => require("@react-native-async-storage/async-storage/jest/async-storage-mock"));
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
@@ -28,6 +30,11 @@ jest.mock("expo-secure-store", () => {
 });
 
 jest.mock("expo-video", () => {
-  const player = { status: "readyToPlay", play: jest.fn(), pause: jest.fn(), addListener: () => ({ remove: () => undefined }) };
+  const player = {
+    status: "readyToPlay",
+    play: jest.fn(),
+    pause: jest.fn(),
+    addListener: () => ({ remove: () => undefined }),
+  };
   return { VideoView: "VideoView", useVideoPlayer: () => player };
 });
