@@ -7,7 +7,7 @@ import { importDirection } from "./scripts/import-direction.js";
 const APP_TESTS = ["**/*.test.{ts,tsx}", "src/test/**"];
 
 export default defineConfig(
-  globalIgnores(["dist", ".expo", "android", "ios", "test-results", "playwright-report", "expo-env.d.ts"]),
+  globalIgnores(["dist", "assets", ".expo", "android", "ios", "test-results", "playwright-report", "expo-env.d.ts"]),
   typescript.configs.recommended,
   {
     rules: {

@@ -12,7 +12,7 @@ export default defineConfig({
         test: {
           name: "server",
           include: ["server/test/**/*.test.ts", "mock/**/*.test.ts"],
-          globalSetup: "server/test/support/shared-cluster.ts",
+          globalSetup: ["server/test/support/command.ts", "server/test/support/shared-cluster.ts"],
         },
       },
     ],

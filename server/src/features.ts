@@ -1,3 +1,4 @@
+import { backupFeature } from "./backup";
 import { condolencesFeature } from "./condolences";
 import { deliveriesFeature } from "./deliveries";
 import { filesFeature } from "./files";
@@ -18,6 +19,7 @@ import { housekeepingQueue } from "./lib/housekeeping";
 import { outgoingQueue } from "./lib/outgoing";
 
 const FEATURES: Feature[] = [
+  backupFeature,
   condolencesFeature,
   deliveriesFeature,
   filesFeature,

@@ -1,23 +1,23 @@
 import { endpoint } from "@memorial/domain";
-import { sql } from "kysely";
-import { z } from "zod";
 import type { Feature } from "../lib/feature";
 import { route } from "../lib/http";
+import { healthSchema, readHealth } from "./report";
 
 const getHealth = endpoint({
   method: "GET",
   path: "/health",
-  summary: "Whether the server can work",
-  response: z.object({ status: z.literal("ok") }),
+  summary: "The database, the disk and the job backlog. 503 when the server can't work",
+  response: healthSchema,
 });
 
 const getOpenApi = endpoint({ method: "GET", path: "/openapi.json", summary: "This API's description" });
 
 export const healthFeature: Feature = {
   routes: [
-    route(getHealth, "anyone", async ({ db }) => {
-      await sql`select 1`.execute(db);
-      return { status: "ok" as const };
+    route(getHealth, "anyone", async (ctx) => {
+      const health = await readHealth(ctx);
+      if (health.status === "down") ctx.reply.code(503);
+      return health;
     }),
     route(getOpenApi, "anyone", ({ request }) => request.server.swagger()),
   ],

@@ -5,7 +5,7 @@ import { join } from "node:path";
 import pg from "pg";
 import { afterAll, describe, expect, test, vi } from "vitest";
 import { openPrivateCluster } from "../../src/lib/cluster";
-import { databasePid, killOutright, stillRunning, withDescendants } from "./processes";
+import { databasePid, killOutright, stillRunning, withDescendants } from "../support/processes";
 
 const scratch = mkdtempSync(join(tmpdir(), "memorial-cluster-"));
 const dataDir = join(scratch, "장례식장 자료, ".repeat(8));

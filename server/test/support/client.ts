@@ -4,7 +4,7 @@ export type Client = ReturnType<typeof createClient>;
 
 /** Calls the API as an outside program would. An answer is `{ status, body, headers }`, whatever the status. */
 export function createClient(baseUrl: string, token?: string) {
-  const authorization = token ? { authorization: `Bearer ${token}` } : {};
+  const authorization: Record<string, string> = token ? { authorization: `Bearer ${token}` } : {};
 
   async function request(method: string, path: string, body?: unknown, headers: Record<string, string> = {}) {
     const isJson = body !== undefined && !(body instanceof FormData || body instanceof URLSearchParams);
@@ -12,7 +12,7 @@ export function createClient(baseUrl: string, token?: string) {
       method,
       redirect: "manual",
       headers: { ...authorization, ...(isJson && { "content-type": "application/json" }), ...headers },
-      body: isJson ? JSON.stringify(body) : body,
+      body: isJson ? JSON.stringify(body) : (body as FormData),
     });
     const type = response.headers.get("content-type") ?? "text/plain";
     const bytes = Buffer.from(await response.arrayBuffer());
@@ -24,7 +24,12 @@ export function createClient(baseUrl: string, token?: string) {
   async function listen(path: string) {
     const closing = new AbortController();
     const response = await fetch(new URL(path, baseUrl), { headers: authorization, signal: closing.signal });
-    const stream = { status: response.status, events: [], ended: false, close: () => closing.abort() };
+    const stream = {
+      status: response.status,
+      events: [] as Record<string, unknown>[],
+      ended: false,
+      close: () => closing.abort(),
+    };
     await new Promise<void>((opened) => {
       const parser = createParser({
         onEvent({ event, data }) {
@@ -33,7 +38,7 @@ export function createClient(baseUrl: string, token?: string) {
         },
       });
       response.body
-        .pipeThrough(new TextDecoderStream())
+        ?.pipeThrough(new TextDecoderStream())
         .pipeTo(new WritableStream({ write: (text) => parser.feed(text) }))
         .catch(() => undefined)
         .finally(() => {

@@ -2,6 +2,7 @@ import { execFileSync } from "node:child_process";
 import { chownSync, closeSync, mkdirSync, mkdtempSync, openSync, rmSync, statSync, symlinkSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
+import { StartupError } from "../startup-error";
 
 /** A socket's whole path holds about 100 bytes, and "/data/.s.PGSQL.5432" takes 19 of them. */
 const LONGEST_FOLDER_BYTES = 80;
@@ -26,7 +27,9 @@ function accountFor(path: string) {
     const id = (flag: string) => Number(execFileSync("id", [flag, "postgres"], { encoding: "utf8", stdio: "pipe" }));
     return { uid: id("-u"), gid: id("-g") };
   } catch {
-    throw new Error("PostgreSQL cannot run as root and there is no postgres account. Run this as an ordinary user.");
+    throw new StartupError(
+      "PostgreSQL cannot run as root and there is no postgres account. Run this as an ordinary user.",
+    );
   }
 }
 

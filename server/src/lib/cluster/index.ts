@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import { setTimeout as sleep } from "node:timers/promises";
 import pg from "pg";
+import { StartupError } from "../startup-error";
 import { openClusterFolder, type ClusterFolder } from "./folder";
 import {
   createClusterIfAbsent,
@@ -65,7 +66,7 @@ async function join(folder: ClusterFolder) {
         }
       }
       if (attempts > START_ATTEMPTS || Date.now() > deadline)
-        throw new Error(`The database did not start: ${lastComplaint(folder)}`, { cause });
+        throw new StartupError(`The database did not start: ${lastComplaint(folder)}`, { cause });
       await sleep(25);
     }
   }

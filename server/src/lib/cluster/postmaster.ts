@@ -4,6 +4,7 @@ import { once } from "node:events";
 import { closeSync, existsSync, openSync, readFileSync, renameSync, rmSync } from "node:fs";
 import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
+import { StartupError } from "../startup-error";
 import type { ClusterFolder } from "./folder";
 import { postgresProgram } from "./programs";
 
@@ -78,7 +79,7 @@ export async function createClusterIfAbsent(folder: ClusterFolder) {
   ]);
   try {
     const [code] = await once(initdb, "exit");
-    if (code !== 0) throw new Error(`The database could not be created: ${lastComplaint(folder)}`);
+    if (code !== 0) throw new StartupError(`The database could not be created: ${lastComplaint(folder)}`);
     renameSync(join(folder.path, draft), data);
   } catch (error) {
     if (!existsSync(data)) throw error;

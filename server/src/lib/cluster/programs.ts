@@ -1,5 +1,6 @@
 import { existsSync, readdirSync } from "node:fs";
 import { delimiter, join } from "node:path";
+import { StartupError } from "../startup-error";
 
 /** Debian and Homebrew keep each major version in a folder of its own, off the PATH. */
 const VERSIONED_HOMES = [
@@ -29,7 +30,7 @@ export function findPostgresProgram(program: string, major?: number): string | u
 export function postgresProgram(program: string, major?: number): string {
   const path = findPostgresProgram(program, major);
   if (path) return path;
-  throw new Error(
+  throw new StartupError(
     `PostgreSQL's ${program} was not found. Install PostgreSQL (apt-get install postgresql, or brew install postgresql@17).`,
   );
 }

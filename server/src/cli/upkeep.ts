@@ -1,0 +1,45 @@
+import { existsSync, statSync } from "node:fs";
+import { join, resolve } from "node:path";
+import { checkFiles, restoreBackup, writeBackup, type Damage } from "../backup";
+import { SECRETS_FILE } from "../lib/secrets";
+import { openServices, type Services } from "../lib/services";
+import type { Settings } from "../lib/settings";
+import { StartupError } from "../lib/startup-error";
+import type { Invocation } from "./commands";
+
+/** A mistyped DATA_DIR must not pass for a sound installation, or give an empty backup. */
+async function withInstallation<Result>(settings: Settings, use: (services: Services) => Promise<Result>) {
+  if (!statSync(join(settings.dataDir, SECRETS_FILE), { throwIfNoEntry: false }))
+    throw new StartupError(`There is no installation in ${settings.dataDir}. Check DATA_DIR.`);
+  const services = await openServices(settings);
+  return use(services).finally(() => services.close());
+}
+
+function reportDamage(damage: Damage[], files: number) {
+  if (damage.length === 0) return;
+  for (const { path, problem } of damage) console.log(`${problem}: ${path}`);
+  throw new StartupError(`Missing or damaged: ${damage.length} of ${files} stored files.`);
+}
+
+export async function backup({ settings, operand, options, signal }: Invocation) {
+  const file = resolve(operand);
+  if (existsSync(file) && statSync(file).isDirectory())
+    throw new StartupError(`${file} is a folder. Name the file to write.`);
+  if (existsSync(file) && statSync(file).size > 0 && !options.force)
+    throw new StartupError(`${file} exists. Choose another name, or pass --force to replace it.`);
+  const { files, damage } = await withInstallation(settings, (services) => writeBackup(services, file, signal));
+  console.log(`Wrote ${file}: the database, the secrets and ${files - damage.length} stored files. Keep it private.`);
+  reportDamage(damage, files);
+}
+
+export async function restore({ settings, operand, signal }: Invocation) {
+  const { takenAt, files, damage } = await restoreBackup(settings, resolve(operand), signal);
+  console.log(`Restored the backup of ${takenAt} into ${settings.dataDir}, with ${files} stored files.`);
+  reportDamage(damage, files);
+}
+
+export async function check({ settings, signal }: Invocation) {
+  const { files, damage } = await withInstallation(settings, (services) => checkFiles(services, signal));
+  reportDamage(damage, files);
+  console.log(`All ${files} stored files match their checksums.`);
+}
