@@ -11,6 +11,7 @@ export const LIMITS = {
   accountDigits: { min: 10, max: 16 },
   noticeRecipients: 300,
   giftRecipients: 100,
+  pastedVisits: 2000,
   photos: 60,
   clips: 10,
   clipSeconds: 60,

@@ -1,1 +1,3 @@
-export {};
+export * from "./condolence";
+export * from "./endpoints";
+export * from "./search";

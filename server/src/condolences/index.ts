@@ -1,3 +1,6 @@
 import type { Feature } from "../lib/feature";
+import { recordRoutes } from "./routes";
 
-export const condolencesFeature: Feature = { routes: [] };
+export { countPublicMessages, listPublicMessages, recordGuestCondolence } from "./public";
+
+export const condolencesFeature: Feature = { routes: recordRoutes };

@@ -14,6 +14,15 @@ export interface CondolenceTables {
     body: string | null;
     hidden: Generated<boolean>;
     familyOnly: Generated<boolean>;
+    recordedBy: string | null;
     createdAt: Instant;
+    byGuest: GeneratedAlways<boolean>;
+    searchText: GeneratedAlways<string>;
+  };
+  condolenceBookmarks: {
+    hallId: string;
+    userId: string;
+    tab: "message" | "visit";
+    seenSeq: number;
   };
 }

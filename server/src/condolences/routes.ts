@@ -1,0 +1,78 @@
+import {
+  addVisit,
+  addVisits,
+  changeCondolence,
+  DONE,
+  getCondolenceSummary,
+  listCondolences,
+  listGuestsToThank,
+  markCondolencesSeen,
+  refusalForChanges,
+  wholeList,
+  type NewVisit,
+} from "@memorial/domain";
+import { sql } from "kysely";
+import { publish } from "../lib/events";
+import { route, type HallContext } from "../lib/http";
+import { pageOfCondolences, readCondolence, readGuests, summariseCondolences } from "./queries";
+
+// Room for the longest list that may be pasted, with notes.
+const VISIT_LIST_BYTES = 2 * 1024 * 1024;
+
+async function recordVisits(ctx: HallContext, visits: NewVisit[]): Promise<string[]> {
+  const shared = { hallId: ctx.hall.id, recordedBy: ctx.actor.userId, createdAt: ctx.clock.now() };
+  const rows = await ctx.db
+    .insertInto("condolences")
+    .values(visits.map((visit) => ({ ...visit, ...shared })))
+    .returning("id")
+    .execute();
+  await publish(ctx, { hallId: ctx.hall.id, topic: "condolences" });
+  return rows.map((row) => row.id);
+}
+
+export const recordRoutes = [
+  route(listCondolences, "hall.read", (ctx) => pageOfCondolences(ctx, ctx.hall.id, ctx.query)),
+
+  route(listGuestsToThank, "hall.read", async (ctx) => wholeList(await readGuests(ctx, ctx.hall.id, ctx.query))),
+
+  route(getCondolenceSummary, "hall.read", (ctx) => summariseCondolences(ctx, ctx.hall.id, ctx.actor.userId)),
+
+  route(markCondolencesSeen, "condolences.edit", async ({ db, hall, actor, body }) => {
+    await db
+      .insertInto("condolenceBookmarks")
+      .values({ hallId: hall.id, userId: actor.userId, tab: body.tab, seenSeq: body.seq })
+      .onConflict((conflict) =>
+        conflict
+          .columns(["hallId", "userId", "tab"])
+          .doUpdateSet({ seenSeq: sql`greatest(condolence_bookmarks.seen_seq, excluded.seen_seq)` }),
+      )
+      .execute();
+    return DONE;
+  }),
+
+  route(addVisit, "visits.record", async (ctx) => {
+    const [id = ""] = await recordVisits(ctx, [ctx.body]);
+    return readCondolence(ctx, ctx.hall.id, id);
+  }),
+
+  route(addVisits, "visits.record", async (ctx) => ({ added: (await recordVisits(ctx, ctx.body.visits)).length }), {
+    bodyLimit: VISIT_LIST_BYTES,
+  }),
+
+  route(changeCondolence, "condolences.edit", async (ctx) => {
+    const { hall, body: changes } = ctx;
+    const record = await readCondolence(ctx, hall.id, ctx.params.id);
+    const refusal = refusalForChanges(record, changes);
+    if (refusal) throw refusal;
+    if (Object.keys(changes).length === 0) return record;
+
+    const hasOtherNumber = changes.phone !== undefined && changes.phone !== record.phone;
+    await ctx.db
+      .updateTable("condolences")
+      .set({ ...changes, ...(hasOtherNumber && { phoneFromGuest: false }) })
+      .where("id", "=", record.id)
+      .execute();
+    await publish(ctx, { hallId: hall.id, topic: "condolences", id: record.id });
+    return readCondolence(ctx, hall.id, record.id);
+  }),
+];
