@@ -6,6 +6,7 @@ import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } 
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import type { Context } from "./lib/context";
 import type { Route } from "./lib/http";
+import { finishWritesOnClose } from "./lib/http/drain";
 import { sendRefusal } from "./lib/http/errors";
 import { addGuards } from "./lib/http/guards";
 import { mountRoute } from "./lib/http/mount";
@@ -27,6 +28,7 @@ export async function createHttpApp(ctx: Context, routes: Route[]): Promise<Fast
   // Routes check their input and output themselves, in the order that access needs. Their schemas here feed OpenAPI.
   app.setValidatorCompiler(() => () => true);
   app.setSerializerCompiler(() => JSON.stringify);
+  finishWritesOnClose(app);
   app.setErrorHandler(sendRefusal);
   app.setNotFoundHandler((request, reply) => sendRefusal(notFound(), request, reply));
   if (ctx.log.isLevelEnabled("info")) {

@@ -1,6 +1,7 @@
 import { setMaxListeners } from "node:events";
 import type PgBoss from "pg-boss";
 import type { Context } from "../context";
+import { wakeWorkers } from "../events";
 import { SILENCE_SECONDS, type Queue } from "./queue";
 
 const HEARTBEAT_MS = (SILENCE_SECONDS * 1000) / 5;
@@ -16,11 +17,20 @@ export function startWorker(ctx: Context, queues: Queue[]): { stop(): Promise<vo
   const warn = (err: unknown) => log.warn({ err }, "job store");
   setMaxListeners(0, stopping.signal);
 
+  /** Being interrupted is no failure of the job's, so it uses up no retry and another worker takes it at once. */
+  async function handBack({ name }: Queue, { id }: PgBoss.Job) {
+    const requeue =
+      "update pgboss.job set state = 'created', started_on = null where name = $1 and id = $2 and state = 'active'";
+    await ctx.pool.query(requeue, [name, id]);
+    await wakeWorkers(ctx, name);
+  }
+
   async function perform(queue: Queue, job: PgBoss.JobWithMetadata) {
     try {
       await queue.run(ctx, job.data, { signal: stopping.signal, isLast: job.retryCount >= job.retryLimit });
     } catch (err) {
-      if (!stopping.signal.aborted) log.warn({ err, queue: queue.name, job: job.id }, "job failed");
+      if (stopping.signal.aborted) return handBack(queue, job);
+      log.warn({ err, queue: queue.name, job: job.id }, "job failed");
       return void (await jobStore.fail(queue.name, job.id));
     }
     await jobStore.complete(queue.name, job.id);

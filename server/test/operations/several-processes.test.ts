@@ -1,0 +1,105 @@
+import { once } from "node:events";
+import { afterAll, expect, test, vi } from "vitest";
+import { transact } from "../../src/lib/context";
+import { enqueue, registerQueues, startWorker } from "../../src/lib/jobs";
+import { queueMessages } from "../../src/lib/outgoing";
+import { openServices } from "../../src/lib/services";
+import { readSettings } from "../../src/lib/settings";
+import { createClient, newPhone, peopleOn } from "../support";
+import { databasePid, killOutright, withDescendants } from "../support/processes";
+import { scratchForThisFile } from "./scratch";
+
+const scratch = scratchForThisFile();
+const settings = { DATA_DIR: scratch.path("shared") };
+const workers = [scratch.start(["worker"], settings), scratch.start(["worker"], settings)];
+const servers = await Promise.all([scratch.serve(settings, ["--no-worker"]), scratch.serve(settings, ["--no-worker"])]);
+await Promise.all(workers.map((worker) => worker.printed(/running/)));
+const services = await openServices(readSettings({ ...settings, LOG_LEVEL: "silent" }));
+afterAll(() => services.close());
+
+const people = peopleOn(servers[0].url, services);
+const { hall, admin, family } = await people.newHall();
+const familyElsewhere = createClient(servers[1].url, family.token);
+
+async function expectChangeToCross(room) {
+  const stream = await familyElsewhere.listen(`/halls/${hall.id}/events`);
+  const heardBefore = stream.events.length;
+  expect((await admin.patch(`/halls/${hall.id}`, { room })).status).toBe(200);
+  const heard = () => stream.events.slice(heardBefore).some(({ topic }) => topic === "hall");
+  await expect.poll(() => heard() || stream.ended).toBe(true);
+  expect(heard()).toBe(true);
+  expect((await familyElsewhere.get(`/halls/${hall.id}`)).body.room).toBe(room);
+  stream.close();
+}
+
+async function expectEachTextOnce(count) {
+  const phones = Array.from({ length: count }, newPhone);
+  const ids = await transact(services, (tx) =>
+    queueMessages(
+      tx,
+      phones.map((to) => ({ to, text: "부고" })),
+    ),
+  );
+  const unsent = services.db.selectFrom("outgoingMessages").where("id", "in", ids).where("status", "!=", "sent");
+  await expect.poll(() => unsent.select("status").execute()).toEqual([]);
+  expect(
+    people
+      .outbox()
+      .flatMap(({ to }) => (phones.includes(to) ? [to] : []))
+      .sort(),
+  ).toEqual(phones);
+  return phones;
+}
+
+test("a change through one server is heard live through the other", () => expectChangeToCross("2호실"));
+
+test("two workers share 300 texts, and send each once", async () => {
+  const phones = await expectEachTextOnce(300);
+  for (const worker of workers) expect(phones.some((phone) => worker.output().includes(phone))).toBe(true);
+});
+
+test.each([
+  ["a restart", (pid) => process.kill(pid, "SIGINT")],
+  ["kill -9", (pid) => killOutright(withDescendants([pid]))],
+])("all four processes survive %s of PostgreSQL", async (name, end) => {
+  const stream = await familyElsewhere.listen(`/halls/${hall.id}/events`);
+  const before = databasePid(settings.DATA_DIR);
+  end(before);
+  // An ended stream tells the app to read afresh.
+  await expect.poll(() => stream.ended).toBe(true);
+  await expect.poll(() => databasePid(settings.DATA_DIR) ?? before).not.toBe(before);
+  for (const { url } of servers)
+    await expect.poll(async () => (await createClient(url).get("/health")).status).toBe(200);
+
+  // A stream opened before the server listens to the database again is ended too, and the app opens another.
+  let tries = 0;
+  await vi.waitFor(() => expectChangeToCross(`${name} ${++tries}`), 30_000);
+  await expectEachTextOnce(20);
+});
+
+test("a worker that stops hands its job to another, without using up a try", async () => {
+  const taken = [];
+  const queue = {
+    name: "long-job",
+    retries: 0,
+    async run(_ctx, _data, { signal }) {
+      if (taken.push(signal) === 1) await once(signal, "abort");
+      signal.throwIfAborted();
+    },
+  };
+  await registerQueues(services, [queue]);
+  await enqueue(services, queue, [{}]);
+  const first = startWorker(services, [queue]);
+  await expect.poll(() => taken).toHaveLength(1);
+  const second = startWorker(services, [queue]);
+  await first.stop();
+  await expect.poll(() => taken).toHaveLength(2);
+  await second.stop();
+});
+
+test("each stops cleanly, and the last one stops the database", async () => {
+  await services.close();
+  const endings = await Promise.all([...servers, ...workers].map((command) => command.stop()));
+  expect(endings.map(({ code }) => code)).toEqual([0, 0, 0, 0]);
+  expect(databasePid(settings.DATA_DIR)).toBeUndefined();
+});
