@@ -1,4 +1,7 @@
 import type { Feature } from "../lib/feature";
+import { noticeRoutes } from "./routes";
 
-export const noticeFeature: Feature = { routes: [] };
 export { createDraftNotice } from "./draft";
+export { readNotice } from "./read";
+
+export const noticeFeature: Feature = { routes: noticeRoutes };

@@ -1,0 +1,121 @@
+import {
+  BANKS,
+  dismissReplacedEdits,
+  extendedDetailsUntil,
+  extendNotice,
+  getNotice,
+  listAccountChanges,
+  listBanks,
+  pageOf,
+  publishNotice,
+  refusalForNotice,
+  removePortrait,
+  replaceNoticeLink,
+  seoulDay,
+  unpublishNotice,
+  updateNotice,
+  wholeList,
+  type Notice,
+  type Wording,
+} from "@memorial/domain";
+import type { Updateable } from "kysely";
+import type { Tables } from "../lib/database";
+import { publish } from "../lib/events";
+import { recordDeed } from "../lib/history";
+import { route, type HallContext } from "../lib/http";
+import { newSlug } from "./draft";
+import { editNotice, lockNotice } from "./edit";
+import { personLabel, readNotice, readReplacedEdits } from "./read";
+
+async function noticeForCaller(ctx: HallContext): Promise<Notice> {
+  const notice = await readNotice(ctx, ctx.hall.id);
+  return { ...notice, replaced: await readReplacedEdits(ctx, ctx.hall.id, ctx.actor.userId) };
+}
+
+async function announceChange(ctx: HallContext): Promise<Notice> {
+  await publish(ctx, { hallId: ctx.hall.id, topic: "notice" });
+  return noticeForCaller(ctx);
+}
+
+async function setColumns(ctx: HallContext, columns: Updateable<Tables["notices"]>, deed?: Wording): Promise<Notice> {
+  const hallId = ctx.hall.id;
+  await ctx.db
+    .updateTable("notices")
+    .set({ ...columns, updatedAt: ctx.clock.now() })
+    .where("hallId", "=", hallId)
+    .execute();
+  if (deed) await recordDeed(ctx, { hallId, userId: ctx.actor.userId, subject: "publishing", summary: deed });
+  return announceChange(ctx);
+}
+
+export const noticeRoutes = [
+  route(listBanks, "anyone", () => wholeList([...BANKS])),
+
+  route(getNotice, "hall.read", noticeForCaller),
+
+  route(
+    updateNotice,
+    "notice.edit",
+    async (ctx) => {
+      await editNotice(ctx, ctx.body);
+      return announceChange(ctx);
+    },
+    { bodyIds: ({ changes }) => ({ videos: changes.videoId }) },
+  ),
+
+  route(publishNotice, "notice.edit", async (ctx) => {
+    const row = await lockNotice(ctx);
+    if (row.state === "published") return noticeForCaller(ctx);
+    const refusal = refusalForNotice(row, "published");
+    if (refusal) throw refusal;
+    const columns = { state: "published", firstPublishedAt: row.firstPublishedAt ?? ctx.clock.now() } as const;
+    return setColumns(ctx, columns, { ko: "부고를 게시했습니다", en: "Published the notice" });
+  }),
+
+  route(unpublishNotice, "notice.edit", async (ctx) =>
+    (await lockNotice(ctx)).state === "draft"
+      ? noticeForCaller(ctx)
+      : setColumns(ctx, { state: "draft" }, { ko: "부고를 내렸습니다", en: "Took the notice down" }),
+  ),
+
+  route(replaceNoticeLink, "notice.edit", async (ctx) => {
+    await lockNotice(ctx);
+    return setColumns(
+      ctx,
+      { publicSlug: newSlug() },
+      { ko: "부고 링크를 바꾸었습니다", en: "Replaced the notice's link" },
+    );
+  }),
+
+  route(extendNotice, "notice.edit", (ctx) =>
+    setColumns(
+      ctx,
+      { extendedUntil: extendedDetailsUntil(seoulDay(ctx.clock.now())) },
+      { ko: "계좌와 연락처의 표시 기간을 늘렸습니다", en: "Extended how long accounts and numbers show" },
+    ),
+  ),
+
+  route(removePortrait, "notice.edit", (ctx) => setColumns(ctx, { portraitKey: null })),
+
+  route(dismissReplacedEdits, "notice.edit", async (ctx) => {
+    const ofHall = ctx.db.deleteFrom("replacedEdits").where("hallId", "=", ctx.hall.id);
+    await ofHall.where("loserId", "=", ctx.actor.userId).execute();
+    return noticeForCaller(ctx);
+  }),
+
+  route(listAccountChanges, "hall.read", async ({ db, hall, query: { cursor, limit } }) => {
+    const rows = await db
+      .selectFrom("accountChanges")
+      .innerJoin("users", "users.id", "accountChanges.userId")
+      .where("hallId", "=", hall.id)
+      .$if(cursor !== undefined, (changes) => changes.where("accountChanges.seq", "<", Number(cursor)))
+      .select(["accountChanges.seq", "before", "after", "at", "name", "phone"])
+      .orderBy("accountChanges.seq", "desc")
+      .limit(limit + 1)
+      .execute();
+    return pageOf(
+      rows.map((row) => ({ ...row, by: personLabel(row) })),
+      limit,
+    );
+  }),
+];
