@@ -1,1 +1,3 @@
-export {};
+export * from "./endpoints";
+export * from "./order";
+export * from "./states";
