@@ -1,6 +1,15 @@
+import { existsSync } from "node:fs";
 import type { ExpoConfig } from "expo/config";
 
-const { SERVER_URL, WEB_BASE_URL } = process.env;
+const { SERVER_URL, WEB_BASE_URL, APP_ID = "kr.funeralmemorial.app" } = process.env;
+
+const PAPER = "#F5F2F3";
+const PHOTOS_REASON = "영정 사진과 추모 영상에 넣을 사진, 동영상을 고르기 위해 사진 보관함을 사용합니다.";
+const CONTACTS_REASON = "부고와 감사 인사를 받을 분을 고르기 위해 연락처를 사용합니다. 고르신 분의 번호만 전송됩니다.";
+
+const ifPresent = (file: string) => (existsSync(file) ? file : undefined);
+const firebaseFiles = { ios: ifPresent("./GoogleService-Info.plist"), android: ifPresent("./google-services.json") };
+const crashlytics = Object.entries(firebaseFiles).flatMap(([platform, file]) => (file ? [platform] : []));
 
 const config: ExpoConfig = {
   name: "추모관",
@@ -8,10 +17,55 @@ const config: ExpoConfig = {
   scheme: "funeral-memorial",
   orientation: "portrait",
   userInterfaceStyle: "light",
-  web: { bundler: "metro", output: "single", lang: "ko" },
-  plugins: ["expo-router"],
+  backgroundColor: PAPER,
+  icon: "./assets/icon/icon.png",
+  locales: {
+    ko: { ios: { NSPhotoLibraryUsageDescription: PHOTOS_REASON, NSContactsUsageDescription: CONTACTS_REASON } },
+    en: {
+      ios: {
+        CFBundleDisplayName: "Memorial Hall",
+        NSPhotoLibraryUsageDescription: "Choose the portrait, and photos and videos for the memorial video.",
+        NSContactsUsageDescription: "Choose who gets the notice and your thanks. Only the numbers you choose are sent.",
+      },
+      android: { app_name: "Memorial Hall" },
+    },
+  },
+  ios: { bundleIdentifier: APP_ID, googleServicesFile: firebaseFiles.ios },
+  android: {
+    package: APP_ID,
+    googleServicesFile: firebaseFiles.android,
+    adaptiveIcon: {
+      foregroundImage: "./assets/icon/mark.png",
+      monochromeImage: "./assets/icon/mark.png",
+      backgroundColor: PAPER,
+    },
+    // The cache holds guests' names and numbers.
+    allowBackup: false,
+    blockedPermissions: ["WRITE_CONTACTS", "SYSTEM_ALERT_WINDOW", "RECORD_AUDIO", "CAMERA"].map(
+      (name) => `android.permission.${name}`,
+    ),
+  },
+  web: { bundler: "metro", output: "single", lang: "ko", favicon: "./assets/icon/favicon.png" },
+  plugins: [
+    ["expo-router", { sitemap: false }],
+    ["expo-splash-screen", { image: "./assets/icon/mark.png", imageWidth: 220, backgroundColor: PAPER }],
+    ["expo-localization", { supportedLocales: ["ko", "en"] }],
+    ["expo-image-picker", { photosPermission: PHOTOS_REASON, cameraPermission: false, microphonePermission: false }],
+    ["expo-contacts", { contactsPermission: CONTACTS_REASON }],
+    ["expo-audio", { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
+    ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
+    ["expo-notifications", { icon: "./assets/icon/notification.png", color: "#26222E" }],
+    [
+      "expo-build-properties",
+      {
+        ios: firebaseFiles.ios ? { useFrameworks: "dynamic" } : {},
+        android: SERVER_URL?.startsWith("http:") ? { usesCleartextTraffic: true } : {},
+      },
+    ],
+    ...(crashlytics.length > 0 ? ["@react-native-firebase/app", "@react-native-firebase/crashlytics"] : []),
+  ],
   experiments: WEB_BASE_URL ? { baseUrl: WEB_BASE_URL } : {},
-  extra: { serverUrl: SERVER_URL },
+  extra: { serverUrl: SERVER_URL, crashlytics },
 };
 
 export default config;

@@ -29,6 +29,7 @@ interface FrameProps {
 }
 
 type Scrolling = Pick<ScrollViewProps, "refreshControl" | "keyboardShouldPersistTaps" | "keyboardDismissMode"> & {
+  style?: ViewStyle;
   contentContainerStyle: ViewStyle;
 };
 
@@ -48,6 +49,9 @@ function Frame({
   const paddingHorizontal = Math.max(space.gutter, (width - size.readable) / 2);
   const covered = typing ? 0 : docked ? dockClearance(insets.bottom) : insets.bottom;
 
+  // With the keyboard up the footer takes its own room, so that it never covers the field being typed in.
+  const underneath = footer && !typing ? footerHeight + space.xs : covered + space.xl;
+
   function pull() {
     if (!onRefresh || !isOnline()) return;
     setRefreshing(true);
@@ -59,6 +63,8 @@ function Frame({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>
           {children({
+            // A browser brings a focused field out from under the footer and the dock.
+            style: Platform.OS === "web" ? ({ scrollPaddingBottom: underneath } as ViewStyle) : undefined,
             keyboardShouldPersistTaps: "handled",
             keyboardDismissMode: Platform.OS === "ios" ? "interactive" : "none",
             refreshControl:
@@ -68,14 +74,18 @@ function Frame({
             contentContainerStyle: {
               paddingHorizontal,
               paddingTop: space.lg,
-              paddingBottom: footer ? footerHeight + space.xs : covered + space.xl,
+              paddingBottom: underneath,
             },
           })}
           {!!footer && (
             <Column
               gap="sm"
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-              style={[styles.footer, { paddingHorizontal, paddingBottom: covered + space.md }]}
+              style={[
+                styles.footer,
+                !typing && styles.floating,
+                { paddingHorizontal, paddingBottom: covered + space.md },
+              ]}
             >
               {footer}
             </Column>
@@ -162,7 +172,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: space.cardGap },
   centered: { justifyContent: "center" },
-  footer: { ...fills.fade, position: "absolute", left: 0, right: 0, bottom: 0, paddingTop: space.xl },
+  footer: { paddingTop: space.sm },
+  floating: { ...fills.fade, position: "absolute", left: 0, right: 0, bottom: 0, paddingTop: space.xl },
   gap: { height: space.cardGap },
   listHeader: { paddingBottom: space.cardGap },
 });

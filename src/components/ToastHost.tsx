@@ -1,6 +1,7 @@
-import { useEffect } from "react";
+import { useEffect, useId } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { create } from "zustand";
 import { hideToast, useToastStore } from "@/state/toast";
 import { color, radius, shadow, size, space } from "@/theme/tokens";
 import { Text } from "./Text";
@@ -8,8 +9,21 @@ import { Touchable } from "./Touchable";
 
 const SHOWN_MS = { plain: 4000, withAction: 8000 };
 
+const useHosts = create<string[]>(() => []);
+
+/** A sheet covers the app's own host and brings another. Only the newest speaks. */
+function useIsTopmost(): boolean {
+  const id = useId();
+  useEffect(() => {
+    useHosts.setState((hosts) => [...hosts, id], true);
+    return () => useHosts.setState((hosts) => hosts.filter((host) => host !== id), true);
+  }, [id]);
+  return useHosts((hosts) => hosts.at(-1) === id);
+}
+
 export function ToastHost() {
-  const { shown } = useToastStore();
+  const topmost = useIsTopmost();
+  const shown = useToastStore((state) => (topmost ? state.shown : null));
   const { top } = useSafeAreaInsets();
   const action = shown?.action;
 

@@ -38,3 +38,4 @@ export { ToastHost } from "./ToastHost";
 export { Touchable } from "./Touchable";
 export { useDebounced } from "./use-debounced";
 export { VideoPlayer } from "./VideoPlayer";
+export { useLeaveGuard } from "./use-leave-guard";

@@ -1,20 +1,20 @@
 import { onlineManager } from "@tanstack/react-query";
 import { restoreSession, useSessionStore } from "@/state/session";
-import { openCache } from "./cache";
+import { discardCache, openCache } from "./cache";
 import { reportError } from "./crash-reports";
 import { sendEdits, stopRetrying } from "./edit-queue";
 import { loadEdits, unloadEdits } from "./edit-store";
 
 /** Loads what the device keeps for one person. Returns a function that removes it. */
 async function openAccount(userId: string) {
-  const [wipeCache] = await Promise.all([openCache(userId), loadEdits(userId).catch(reportError)]);
+  await Promise.all([openCache(userId), loadEdits(userId).catch(reportError)]);
   const stopWatching = onlineManager.subscribe((online) => void (online && sendEdits()));
   void sendEdits();
   return async ({ expired }: { expired: boolean }) => {
     stopWatching();
     stopRetrying();
     // After an expiry the edits wait for the same person to sign in again.
-    await Promise.all([wipeCache(), unloadEdits({ erase: !expired })]);
+    await Promise.all([discardCache(), unloadEdits({ erase: !expired })]);
   };
 }
 

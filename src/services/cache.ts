@@ -1,5 +1,4 @@
 import { DAY_MS, type LiveTopic } from "@memorial/domain";
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { QueryClient } from "@tanstack/react-query";
 import {
@@ -8,6 +7,7 @@ import {
   type PersistedClient,
 } from "@tanstack/react-query-persist-client";
 import type { CallError } from "./call-error";
+import { largeStorage } from "./large-storage";
 
 declare module "@tanstack/react-query" {
   interface Register {
@@ -26,6 +26,8 @@ const CACHE_FORMAT = "1";
 const KEPT_FOR_MS = 90 * DAY_MS;
 const FRESH_FOR_MS = 5000;
 const SAVE_EVERY_MS = 250;
+// Leaves room for queued edits within the 5 to 6 MB that browsers and Android allow.
+const MOST_CHARACTERS_KEPT = 1_600_000;
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -46,28 +48,43 @@ export async function refresh(scope?: Scope): Promise<void> {
   await Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
 }
 
-/** A failed refresh must not cost the last good answer, and whatever is restored is due for a refresh. */
+/** Keeps the most recently read answers that fit. */
 function serialize(stored: PersistedClient): string {
-  const queries = stored.clientState.queries.map((query) => ({
-    ...query,
-    promise: undefined,
-    state: { ...query.state, status: "success", error: null, fetchFailureReason: null, isInvalidated: true },
-  }));
-  return JSON.stringify({ ...stored, clientState: { mutations: [], queries } });
+  const newestFirst = [...stored.clientState.queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  let room = MOST_CHARACTERS_KEPT;
+  const queries = newestFirst.flatMap(({ promise: _promise, state, ...query }) => {
+    // A failed refresh must not cost the last good answer, and whatever is restored is due for a refresh.
+    const settled = { ...state, status: "success", error: null, fetchFailureReason: null, isInvalidated: true };
+    const text = JSON.stringify({ ...query, state: settled });
+    if (text.length > room) return [];
+    room -= text.length;
+    return [text];
+  });
+  const { buster, timestamp } = stored;
+  return `{"buster":"${buster}","timestamp":${timestamp},"clientState":{"mutations":[],"queries":[${queries.join()}]}}`;
 }
 
-/** Restores an account's cache and keeps saving it. Returns a function that wipes it. */
-export async function openCache(userId: string): Promise<() => Promise<void>> {
+let wipeOpenCache: (() => Promise<void>) | undefined;
+
+/** Empties the cache, in memory and on the device, and stops saving it. */
+export async function discardCache(): Promise<void> {
+  const wipe = wipeOpenCache;
+  wipeOpenCache = undefined;
+  await wipe?.();
+}
+
+/** Restores an account's cache, and keeps saving it until it is discarded. */
+export async function openCache(userId: string): Promise<void> {
   let wiped = false;
+  let saving: Promise<void> | undefined;
   const persister = createAsyncStoragePersister({
     key: `cache:${userId}`,
     throttleTime: SAVE_EVERY_MS,
     serialize,
     storage: {
-      getItem: (key) => AsyncStorage.getItem(key),
+      ...largeStorage,
       // A throttled save may come due after the wipe.
-      setItem: async (key, value) => (wiped ? undefined : AsyncStorage.setItem(key, value)),
-      removeItem: (key) => AsyncStorage.removeItem(key),
+      setItem: async (key, value) => (wiped ? undefined : (saving = largeStorage.setItem(key, value))),
     },
   });
   const options = { queryClient, persister, buster: CACHE_FORMAT };
@@ -77,10 +94,11 @@ export async function openCache(userId: string): Promise<() => Promise<void>> {
     ...options,
     dehydrateOptions: { shouldDehydrateQuery: ({ meta, state }) => meta?.offline === true && state.data !== undefined },
   });
-  return async () => {
+  wipeOpenCache = async () => {
     wiped = true;
     stopSaving();
     queryClient.clear();
+    await saving?.catch(() => undefined);
     await persister.removeClient();
   };
 }

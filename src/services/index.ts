@@ -8,6 +8,6 @@ export { reportError } from "./crash-reports";
 export { onEditSaved, queueEdit, useEdits, useEditSaved, useUnsavedEditCount, type EditOf } from "./edit-queue";
 export { dismissEdit } from "./edit-store";
 export { addressOf, downloadAndShare, upload } from "./files";
-export { setResource, useInstallation, useList, useResource } from "./queries";
+export { getResource, setResource, useInstallation, useList, useResource } from "./queries";
 export { absoluteUrl, SERVER_URL } from "./server-address";
 export { copyText, openLink, readClipboard, shareText } from "./share";

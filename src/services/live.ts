@@ -1,12 +1,16 @@
-import { LIMITS, liveEventSchema, streamHallEvents, type LiveEvent, type LiveTopic } from "@memorial/domain";
+import { LIMITS, liveEventSchema, streamHallEvents, type HallDetail, getHall, type LiveTopic } from "@memorial/domain";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { createParser, type EventSourceMessage } from "eventsource-parser";
 import { fetch } from "expo/fetch";
 import { queryClient } from "./cache";
 import { requestHeaders, urlOf } from "./call";
+import { alertsBetween, pushGateway } from "./push";
+import { getResource } from "./queries";
 
 const BURST_MS = 150;
 const SILENCE_MS = LIMITS.heartbeatMs * 1.5;
+
+const cachedHall = (id: string): HallDetail | undefined => getResource(getHall, { params: { id } }, [id, "hall"]);
 
 /** Refreshes at once, then at most once a round trip however many events arrive. */
 function burstRefresher(hallId: string) {
@@ -45,8 +49,8 @@ async function readStream(hallId: string, signal: AbortSignal, onEvent: (message
   }
 }
 
-/** Keeps a hall's queries current: by the stream, and by polling whenever the stream is silent. */
-export function followHall(hallId: string, onChange?: (event: LiveEvent) => void): () => void {
+/** Keeps a hall's queries current and raises its alerts: by the stream, and by polling whenever that is silent. */
+export function followHall(hallId: string): () => void {
   const refreshSoon = burstRefresher(hallId);
   let stream: AbortController | null = null;
   let live = false;
@@ -77,7 +81,7 @@ export function followHall(hallId: string, onChange?: (event: LiveEvent) => void
     if (event !== "change") return;
     const change = liveEventSchema.safeParse(JSON.parse(data)).data;
     void refreshSoon(change?.topic ?? "everything");
-    if (change) onChange?.(change);
+    if (change?.alert) pushGateway.simulate({ hallId, alert: change.alert });
   }
 
   function connect() {
@@ -88,11 +92,16 @@ export function followHall(hallId: string, onChange?: (event: LiveEvent) => void
     readStream(hallId, attempt.signal, hear).then(ended, ended);
   }
 
-  const polling = setInterval(() => {
+  async function poll() {
     if (live || !onlineManager.isOnline()) return;
-    void refreshSoon("everything");
+    const before = cachedHall(hallId);
     connect();
-  }, LIMITS.pollingMs);
+    await refreshSoon("everything");
+    const after = cachedHall(hallId);
+    if (before && after) alertsBetween(before, after).forEach((alert) => pushGateway.simulate({ hallId, alert }));
+  }
+
+  const polling = setInterval(poll, LIMITS.pollingMs);
   const stopOnline = onlineManager.subscribe((online) => (online ? connect() : disconnect()));
   const stopFocus = focusManager.subscribe((focused) => focused && connect());
   connect();

@@ -35,6 +35,9 @@ export function useResource<E extends Endpoint>(endpoint: E, request: RequestOf<
   });
 }
 
+export const getResource = <E extends Endpoint>(endpoint: E, request: RequestOf<E>, scope: Scope) =>
+  queryClient.getQueryData<ResponseOf<E>>(resourceKey(endpoint, request, scope));
+
 /** Puts an answer where `useResource` with the same arguments reads it. */
 export function setResource<E extends Endpoint>(
   endpoint: E,

@@ -37,7 +37,7 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 22, xxl: 30, gutter: 20
 export const radius = { hero: 32, panel: 28, tile: 24, control: 20, field: 16, pill: 999 } as const;
 export const size = { touch: 48, action: 54, dock: 64, dockInset: 16, readable: 640 } as const;
 
-const WEB_FONTS = '"Pretendard JP", "Apple SD Gothic Neo", "Malgun Gothic", system-ui, sans-serif';
+const WEB_FONTS = 'Pretendard, "Apple SD Gothic Neo", "Malgun Gothic", system-ui, sans-serif';
 
 // A phone names each weight's file; a browser picks it from the family.
 export const font: Record<"regular" | "strong", TextStyle> =

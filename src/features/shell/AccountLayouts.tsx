@@ -9,8 +9,15 @@ import { updateUser, useIsAdmin } from "@/state";
 import { Landing } from "./Landing";
 import { backOr, HEADERLESS, TabDock } from "./navigation";
 import { StatusBanners } from "./StatusBanners";
+import { usePush } from "./use-push";
 
 const ADMIN_ROUTES = ["halls", "halls/new", "sales"];
+
+/** Apart from the layout, which would otherwise render again at each change of address. */
+function Push() {
+  usePush();
+  return null;
+}
 
 export const SignedOutLayout = () => <Stack screenOptions={HEADERLESS} />;
 
@@ -25,6 +32,7 @@ export function SignedInLayout() {
 
   return (
     <Surround overline={installation?.funeralHome?.name} banners={<StatusBanners />}>
+      <Push />
       <Stack
         screenOptions={HEADERLESS}
         screenLayout={({ route, children }) => {

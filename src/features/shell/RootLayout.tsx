@@ -5,12 +5,16 @@ import { useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { ConfirmHost, ToastHost } from "@/components";
 import { useFontsSettled } from "@/platform/fonts";
+import { preparePlatform } from "@/platform/start-up";
 import { queryClient } from "@/services";
 import { followAccount } from "@/services/account";
 import { watchConnection } from "@/services/connection";
+import { startCrashReports } from "@/services/crash-reports";
 import { useUser } from "@/state";
 import { HEADERLESS } from "./navigation";
 
+startCrashReports();
+preparePlatform();
 void SplashScreen.preventAutoHideAsync();
 
 function useAccountRestored(): boolean {

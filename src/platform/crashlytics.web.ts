@@ -1,0 +1,3 @@
+import type { openCrashlytics as onPhone } from "./crashlytics";
+
+export const openCrashlytics: typeof onPhone = () => null;
