@@ -10,14 +10,26 @@ create table halls (
   status text not null default 'active' check (status in ('active', 'closed', 'archived')),
   owner_user_id uuid not null references users,
   created_by uuid not null references users,
+  -- The admin in charge, where that is no longer the creator.
+  handed_to uuid references users,
   created_at timestamptz not null
 );
+create index on halls (end_date) where status = 'active';
 
 -- The role is in this hall alone: a member of staff can be family in another.
 create table hall_members (
   hall_id uuid not null references halls,
   user_id uuid not null references users,
   role text not null check (role in ('admin', 'family')),
+  -- An admin of this hall who is one of its family too, and stays so on leaving its staff.
+  also_family boolean not null default false,
+  -- As the inviter typed it.
+  invited_name text,
+  invited_by uuid references users,
+  -- The latest invitation, in outgoing_messages.
+  invitation_id uuid,
+  first_opened_at timestamptz,
+  seq bigint generated always as identity,
   primary key (hall_id, user_id)
 );
 create index on hall_members (user_id);

@@ -28,6 +28,7 @@ export type Hall = z.infer<typeof hallSchema>;
 export const hallDetailSchema = hallSchema.extend({
   portraitUrl: z.string().nullable(),
   noticeState: z.enum(["draft", "published"]),
+  noticeHasVideo: z.boolean().optional(),
   videoState: z.enum(["queued", "rendering", "ready", "failed"]).nullable(),
   counts: z.object({
     noticesSent: z.int(),

@@ -1,1 +1,4 @@
+export * from "./funeral-home";
 export * from "./installation";
+export * from "./refusals";
+export * from "./staff";

@@ -29,6 +29,7 @@ export async function readHallDetail(
     .select(({ selectFrom }) => [
       "notices.portraitKey",
       "notices.state as noticeState",
+      "notices.videoId",
       selectFrom("memorialVideos")
         .whereRef("memorialVideos.hallId", "=", "halls.id")
         .orderBy("memorialVideos.seq", "desc")
@@ -38,5 +39,5 @@ export async function readHallDetail(
       counts,
     ])
     .executeTakeFirstOrThrow();
-  return { ...hall, standing, portraitUrl: fileUrl(ctx, hall.portraitKey) };
+  return { ...hall, standing, noticeHasVideo: hall.videoId !== null, portraitUrl: fileUrl(ctx, hall.portraitKey) };
 }

@@ -1,6 +1,9 @@
 import type { Feature } from "../lib/feature";
+import { memberRoutes } from "./member-routes";
 import { hallRoutes } from "./routes";
 
+export { leaveStaffSeats, reassignCharge, resumeCharge } from "./charge";
 export { changeHallFacts } from "./facts";
+export { appUrl } from "./family";
 
-export const hallsFeature: Feature = { routes: hallRoutes };
+export const hallsFeature: Feature = { routes: [...hallRoutes, ...memberRoutes] };

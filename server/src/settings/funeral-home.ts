@@ -5,3 +5,11 @@ import type { Context } from "../lib/context";
 export async function readFuneralHome({ db }: Context): Promise<FuneralHome | null> {
   return (await db.selectFrom("funeralHome").select(["name", "address", "phone"]).executeTakeFirst()) ?? null;
 }
+
+export async function writeFuneralHome({ db }: Context, home: FuneralHome): Promise<void> {
+  await db
+    .insertInto("funeralHome")
+    .values(home)
+    .onConflict((conflict) => conflict.column("singleton").doUpdateSet(home))
+    .execute();
+}

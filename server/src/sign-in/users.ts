@@ -1,4 +1,4 @@
-import type { User } from "@memorial/domain";
+import { channelOf, emailTaken, type User } from "@memorial/domain";
 import type { Context } from "../lib/context";
 
 export async function readUser({ db }: Context, userId: string): Promise<User> {
@@ -16,4 +16,29 @@ export async function userIdForPhone({ db }: Context, phone: string): Promise<st
     .returning("id")
     .executeTakeFirstOrThrow();
   return user.id;
+}
+
+/** Who signs in with this number or address. Someone who has left the staff does so only as a hall's family. */
+export async function userIdSigningInAs({ db }: Context, identifier: string): Promise<string | undefined> {
+  const user = await db
+    .selectFrom("users")
+    .where(channelOf(identifier) === "email" ? "email" : "phone", "=", identifier)
+    .where((eb) =>
+      eb("deactivatedAt", "is", null).or(
+        eb.exists(eb.selectFrom("hallMembers").whereRef("userId", "=", "users.id").select("hallId")),
+      ),
+    )
+    .select("id")
+    .executeTakeFirst();
+  return user?.id;
+}
+
+const UNIQUE_VIOLATION = "23505";
+
+export async function setEmail({ db }: Context, userId: string, email: string | null): Promise<void> {
+  try {
+    await db.updateTable("users").set({ email }).where("id", "=", userId).execute();
+  } catch (error) {
+    throw (error as { code?: string }).code === UNIQUE_VIOLATION ? emailTaken() : error;
+  }
 }

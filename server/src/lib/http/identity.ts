@@ -28,7 +28,6 @@ export async function identifyUser({ db, clock }: Context, request: FastifyReque
     .innerJoin("users", "users.id", "sessions.userId")
     .where("tokenHash", "=", sha256(bearerOf(request)))
     .where("expiresAt", ">", clock.now().toISOString())
-    .where("deactivatedAt", "is", null)
     .select(["userId", "sessions.id as sessionId", "role", "phone", "name"])
     .executeTakeFirstOrThrow(signInNeeded);
 }

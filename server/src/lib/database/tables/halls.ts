@@ -1,6 +1,6 @@
-import type { FactEdits, HallStatus, Role, Wording } from "@memorial/domain";
+import type { FactEdits, HallStatus, HistorySubject, Role, Wording } from "@memorial/domain";
 import type { Generated, GeneratedAlways } from "kysely";
-import type { DefaultedJson, Instant, Json } from "./columns";
+import type { DefaultedJson, Instant, Json, OptionalInstant } from "./columns";
 
 export interface HallTables {
   halls: {
@@ -14,14 +14,25 @@ export interface HallTables {
     status: Generated<HallStatus>;
     ownerUserId: string;
     createdBy: string;
+    handedTo: string | null;
     createdAt: Instant;
   };
-  hallMembers: { hallId: string; userId: string; role: Role };
+  hallMembers: {
+    hallId: string;
+    userId: string;
+    role: Role;
+    alsoFamily: Generated<boolean>;
+    invitedName: string | null;
+    invitedBy: string | null;
+    invitationId: string | null;
+    firstOpenedAt: OptionalInstant;
+    seq: GeneratedAlways<number>;
+  };
   hallHistory: {
     seq: GeneratedAlways<number>;
     hallId: string;
     userId: string | null;
-    subject: "members" | "publishing" | "accounts" | "hiding" | "gifts" | "status";
+    subject: HistorySubject;
     summary: Json<Wording>;
     at: Instant;
   };

@@ -1,4 +1,4 @@
-import type { Role } from "@memorial/domain";
+import type { Device, Role } from "@memorial/domain";
 import type { Generated } from "kysely";
 import type { DefaultedInstant, Instant, OptionalInstant } from "./columns";
 
@@ -9,6 +9,7 @@ export interface PeopleTables {
     phone: string;
     email: string | null;
     name: string | null;
+    managesStaff: Generated<boolean>;
     deactivatedAt: OptionalInstant;
     createdAt: DefaultedInstant;
   };
@@ -17,8 +18,19 @@ export interface PeopleTables {
     userId: string;
     tokenHash: string;
     pushToken: string | null;
+    device: Generated<Device>;
     createdAt: Instant;
+    lastSeenAt: Instant;
     expiresAt: Instant;
+  };
+  codeChallenges: {
+    key: string;
+    codeHash: string | null;
+    codeExpiresAt: OptionalInstant;
+    wrongTries: Generated<number>;
+    lockedUntil: OptionalInstant;
+    wrongThisWeek: Generated<number>;
+    weekEndsAt: OptionalInstant;
   };
   funeralHome: { singleton: Generated<true>; name: string; address: string; phone: string };
 }
