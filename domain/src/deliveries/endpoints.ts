@@ -86,3 +86,9 @@ export const reportOrderStatus = endpoint({
   body: statusReportSchema,
   response: vendorOrderSchema,
 });
+
+export const exportVendorOrders = endpoint({
+  method: "GET",
+  path: "/vendor/orders.xlsx",
+  summary: "Every order to ship, as a spreadsheet",
+});

@@ -63,6 +63,8 @@ export const canCancel = (status: OrderStatus): boolean => Boolean(TRANSITIONS[s
 export const hasEnded = (status: OrderStatus): boolean =>
   Object.values(TRANSITIONS[status]).every((steps) => steps.length === 0);
 
+export const fellThrough = (status: OrderStatus): boolean => hasEnded(status) && status !== "delivered";
+
 export interface OrderProgress {
   status: OrderStatus;
   history: OrderStep[];

@@ -13,6 +13,7 @@ export interface Letter {
   gift: { name: string; addressBy: Date } | null;
 }
 
+export const CARD_HEADING = "깊이 감사드립니다";
 export const CARD_TOKEN_CHARACTERS = 22;
 
 export const cardLink = (publicUrl: string, token: string): string => `${publicUrl}/g/${token}`;

@@ -1,0 +1,125 @@
+import {
+  cancelOrder,
+  formatWon,
+  getDeliverySummary,
+  getOrder,
+  listOrders,
+  orderStatusSchema,
+  pageOf,
+  remindAllRecipients,
+  reminderRefusal,
+  reminderText,
+  remindRecipient,
+  type DeliverySummary,
+} from "@memorial/domain";
+import type { Context } from "../lib/context";
+import { publish } from "../lib/events";
+import { recordDeed } from "../lib/history";
+import { route, type HallContext } from "../lib/http";
+import { awaitsResending, giftPictureUrl, recipientMatches, sentCards, textErrorOf, writeAgain } from "../thanks";
+import { cancel, lockOrder, type OrderRow } from "./progress";
+
+const trackedRows = ({ db }: Context) =>
+  db
+    .selectFrom("giftOrders as orders")
+    .innerJoin("thankYouCards as cards", "cards.id", "orders.cardId")
+    .innerJoin("outgoingMessages as messages", "messages.id", "cards.messageId")
+    .innerJoin("giftItems as items", "items.id", "orders.itemId")
+    .selectAll("orders")
+    .select(["messages.status as textStatus", "messages.failure", "items.pictureKey", "items.drawing"]);
+
+async function readTracked(ctx: HallContext, rows: ReturnType<typeof trackedRows>) {
+  const orders = await rows.execute();
+  return orders.map((row) => ({
+    ...row,
+    imageUrl: giftPictureUrl(ctx, row),
+    textError: textErrorOf(row, ctx.language),
+  }));
+}
+
+const readOrder = async (ctx: HallContext, id: string) =>
+  (await readTracked(ctx, trackedRows(ctx).where("orders.id", "=", id)))[0]!;
+
+const awaitingAddress = ({ db, hall }: HallContext) =>
+  db
+    .selectFrom("giftOrders")
+    .where("hallId", "=", hall.id)
+    .where("status", "=", "address_pending")
+    .select(["id", "cardId", "status", "phone", "reminders", "remindedAt"]);
+
+async function summarise(ctx: HallContext): Promise<DeliverySummary> {
+  const [groups, waiting] = await Promise.all([
+    sentCards(ctx)
+      .where("cards.hallId", "=", ctx.hall.id)
+      .groupBy("orders.status")
+      .select(({ fn }) => [
+        "orders.status",
+        fn.countAll<number>().as("count"),
+        fn.countAll<number>().filterWhere(awaitsResending).as("failedTexts"),
+      ])
+      .execute(),
+    awaitingAddress(ctx).execute(),
+  ]);
+  const countOf = (status: string | null) => groups.find((group) => group.status === status)?.count ?? 0;
+  const counts = orderStatusSchema.options.map((status) => [status, countOf(status)]);
+  return {
+    orders: Object.fromEntries(counts) as DeliverySummary["orders"],
+    cardsWithoutGift: countOf(null),
+    failedTexts: groups.reduce((sum, group) => sum + group.failedTexts, 0),
+    remindable: waiting.filter((order) => !reminderRefusal(order, ctx.clock.now())).length,
+  };
+}
+
+async function remind(ctx: HallContext, orders: Pick<OrderRow, "cardId">[]): Promise<void> {
+  if (orders.length === 0) return;
+  const cardIds = orders.map((order) => order.cardId);
+  await writeAgain(ctx, ctx.hall.id, cardIds, reminderText);
+  await ctx.db
+    .updateTable("giftOrders")
+    .set((eb) => ({ reminders: eb("reminders", "+", 1), remindedAt: ctx.clock.now() }))
+    .where("cardId", "in", cardIds)
+    .execute();
+  await publish(ctx, { hallId: ctx.hall.id, topic: "orders" });
+}
+
+export const trackerRoutes = [
+  route(listOrders, "hall.read", async (ctx) => {
+    const { status, q, cursor, limit } = ctx.query;
+    let orders = trackedRows(ctx).where("orders.hallId", "=", ctx.hall.id);
+    if (status) orders = orders.where("orders.status", "=", status);
+    if (q) orders = orders.where(recipientMatches(q));
+    if (cursor) orders = orders.where("orders.seq", "<", Number(cursor));
+    return pageOf(await readTracked(ctx, orders.orderBy("orders.seq", "desc").limit(limit + 1)), limit);
+  }),
+
+  route(getDeliverySummary, "hall.read", summarise),
+
+  route(getOrder, "hall.read", (ctx) => readOrder(ctx, ctx.params.id)),
+
+  route(cancelOrder, "orders.finish", async (ctx) => {
+    const order = await lockOrder(ctx, ctx.params.id);
+    if (await cancel(ctx, order, "withdrawn")) {
+      const summary = {
+        ko: `답례품 주문을 취소했습니다 (${order.itemName}, ${formatWon(order.price)})`,
+        en: `Cancelled a gift order (${order.itemName}, ${formatWon(order.price, "en")})`,
+      };
+      await recordDeed(ctx, { hallId: ctx.hall.id, userId: ctx.actor.userId, subject: "gifts", summary });
+    }
+    return readOrder(ctx, order.id);
+  }),
+
+  route(remindRecipient, "orders.finish", async (ctx) => {
+    const order = await lockOrder(ctx, ctx.params.id);
+    const refusal = reminderRefusal(order, ctx.clock.now());
+    if (refusal) throw refusal;
+    await remind(ctx, [order]);
+    return readOrder(ctx, order.id);
+  }),
+
+  route(remindAllRecipients, "orders.finish", async (ctx) => {
+    const waiting = await awaitingAddress(ctx).orderBy("id").forUpdate().execute();
+    const due = waiting.filter((order) => !reminderRefusal(order, ctx.clock.now()));
+    await remind(ctx, due);
+    return { reminded: due.length };
+  }),
+];

@@ -1,0 +1,94 @@
+import {
+  addresseesOf,
+  batchSizeRefusal,
+  batchTotal,
+  formatWon,
+  giftRetired,
+  invalidFields,
+  startOrder,
+  thanksText,
+  totalChanged,
+  type GiftBatch,
+  type NewGiftBatch,
+  type Wording,
+} from "@memorial/domain";
+import { randomUUID } from "node:crypto";
+import type { Context } from "../lib/context";
+import { publish } from "../lib/events";
+import { recordDeed } from "../lib/history";
+import type { HallContext } from "../lib/http";
+import { sha256 } from "../lib/secrets";
+import { readNotice } from "../notice";
+import { guestRecords } from "./basis";
+import { cardTokenOf, queueLetters } from "./letters";
+
+const UNKNOWN_GIFT = { ko: "목록에 없는 답례품입니다.", en: "There is no such gift." };
+
+/** The lock holds its price until the batch commits. */
+async function lockGift({ db }: Context, id: string) {
+  const item = await db.selectFrom("giftItems").where("id", "=", id).selectAll().forShare().executeTakeFirst();
+  if (!item) throw invalidFields({ itemId: UNKNOWN_GIFT });
+  if (!item.active) throw giftRetired();
+  return item;
+}
+
+function deedOf(count: number, total: number, gift: { name: string } | null): Wording {
+  if (!gift) return { ko: `${count}명에게 감사장을 보냈습니다`, en: `Sent a thank-you card to ${count}` };
+  return {
+    ko: `${count}명에게 답례품을 보냈습니다 (${gift.name}, 모두 ${formatWon(total)})`,
+    en: `Sent a gift to ${count} (${gift.name}, ${formatWon(total, "en")} in all)`,
+  };
+}
+
+export async function sendBatch(ctx: HallContext, request: NewGiftBatch): Promise<GiftBatch> {
+  const { db, hall, actor } = ctx;
+  const hallId = hall.id;
+  const addressees = addresseesOf(request.recipients, await guestRecords(ctx, hallId).execute());
+  const recipients = addressees.filter(({ problem }) => !problem);
+  const count = recipients.length;
+  const refusal = batchSizeRefusal(count);
+  if (refusal) throw refusal;
+
+  const gift = request.itemId ? await lockGift(ctx, request.itemId) : null;
+  const total = batchTotal(count, gift);
+  if ((request.expectedTotal ?? total) !== total) throw totalChanged(total);
+
+  const { deceasedName, mourners } = await readNotice(ctx, hallId);
+  const { templateId, greeting, remoteGreeting } = request;
+  const senderName = request.senderName ?? mourners[0]?.name ?? "";
+  const now = ctx.clock.now();
+  const batch = await db
+    .insertInto("giftBatches")
+    .values({ hallId, templateId, greeting, remoteGreeting, senderName, count, total, createdAt: now })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+  const { status, history } = startOrder(now);
+  const people = recipients.map(({ phone, name: recipientName, condolenceId, came }) => ({
+    cardId: randomUUID(),
+    came,
+    row: { hallId, batchId: batch.id, phone, recipientName, condolenceId },
+  }));
+  const shared = { ...batch, deceasedName, status, itemName: gift?.name ?? null };
+  const letters = people.map(({ cardId, came, row }) => ({ ...shared, ...row, id: cardId, came }));
+  const messageIds = await queueLetters(ctx, hallId, letters, thanksText);
+  const cards = people.map(({ cardId: id, came, row }, index) => ({
+    ...row,
+    id,
+    came,
+    tokenHash: sha256(cardTokenOf(ctx, id)),
+    messageId: messageIds[index]!,
+  }));
+  await db.insertInto("thankYouCards").values(cards).execute();
+
+  if (gift) {
+    const { id: itemId, name: itemName, price } = gift;
+    const order = { itemId, itemName, price, status, history: JSON.stringify(history), createdAt: now };
+    const orders = people.map(({ cardId, row }) => ({ ...order, ...row, cardId }));
+    await db.insertInto("giftOrders").values(orders).execute();
+  }
+
+  await recordDeed(ctx, { hallId, userId: actor.userId, subject: "gifts", summary: deedOf(count, total, gift) });
+  for (const topic of ["orders", "condolences"] as const) await publish(ctx, { hallId, topic });
+  return { ...batch, invalid: addressees.flatMap(({ problem, phone }) => (problem ? phone : [])) };
+}
