@@ -1,1 +1,2 @@
+export { OnsiteFootage } from "./OnsiteFootage";
 export { VideoMakerScreen } from "./VideoMakerScreen";
