@@ -1,1 +1,3 @@
 export * from "./billing";
+export * from "./endpoints";
+export * from "./report";

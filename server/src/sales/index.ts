@@ -1,4 +1,6 @@
 import type { Feature } from "../lib/feature";
+import { salesRoutes } from "./routes";
 
-export const salesFeature: Feature = { routes: [] };
 export { priceDue, recordAddOnSale } from "./add-ons";
+
+export const salesFeature: Feature = { routes: salesRoutes };

@@ -1,7 +1,85 @@
+import { formatWon, getSales, listSales, salesPeriod, type Sale, type SalesReport } from "@memorial/domain";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Screen } from "@/components";
+import { Column, DateField, Inline, ListScreen, Segmented, Text } from "@/components";
+import { useLanguage } from "@/locales";
+import { refresh, useList, useResource } from "@/services";
+import { ChargeFigures } from "./ChargeFigures";
+import { PricesSheet } from "./PricesSheet";
+import { SaleRow, SettlementSheet } from "./SaleRow";
+
+type Entry = Sale | SalesReport["halls"][number];
+
+const READING = { scope: "sales", keepPrevious: true, refetchInterval: 30_000 };
+
+function thisMonth() {
+  const { from, to } = salesPeriod({}, new Date());
+  return { from, to };
+}
 
 export function SalesScreen() {
-  const { t } = useTranslation("sales");
-  return <Screen title={t("title")} />;
+  const { t } = useTranslation(["sales", "common"]);
+  const language = useLanguage();
+  const [range, setRange] = useState(thisMonth);
+  const [view, setView] = useState<"halls" | "orders">("halls");
+  const [openSale, setOpenSale] = useState<Sale>();
+  const [pricing, setPricing] = useState(false);
+  const report = useResource(getSales, { query: range }, READING);
+  const orders = useList(listSales, { query: range }, { ...READING, enabled: view === "orders" });
+
+  // Moving one end past the other takes it along, so the range is never backwards.
+  const setFrom = (from: string) => from && setRange(({ to }) => ({ from, to: from > to ? from : to }));
+  const setTo = (to: string) => to && setRange(({ from }) => ({ from: to < from ? to : from, to }));
+
+  return (
+    <>
+      <ListScreen<Entry>
+        title={t("title")}
+        actions={[{ icon: "pricetag-outline", label: t("prices.title"), onPress: () => setPricing(true) }]}
+        query={view === "halls" ? report : orders}
+        items={view === "halls" ? (report.data?.halls ?? []) : orders.items}
+        onRefresh={() => refresh("sales")}
+        keyExtractor={(entry) => ("id" in entry ? entry.id : entry.hallId)}
+        getItemType={(entry) => ("id" in entry ? "sale" : "hall")}
+        renderItem={({ item }) =>
+          "id" in item ? (
+            <SaleRow sale={item} onPress={() => setOpenSale(item)} />
+          ) : (
+            <ChargeFigures
+              title={`${t("common:deceased", { name: item.deceasedName })} · ${item.room}`}
+              charges={item}
+            />
+          )
+        }
+        empty={{ icon: "receipt-outline", title: t("empty.title"), message: t("empty.message") }}
+      >
+        <Inline align="flex-start">
+          <Column grow>
+            <DateField label={t("from")} value={range.from} onChange={setFrom} />
+          </Column>
+          <Column grow>
+            <DateField label={t("to")} value={range.to} onChange={setTo} />
+          </Column>
+        </Inline>
+        {report.data && (
+          <ChargeFigures title={t("total")} charges={report.data}>
+            <Text variant="secondary" center>
+              {t("open", { sum: formatWon(report.data.open, language) })}
+            </Text>
+          </ChargeFigures>
+        )}
+        <Segmented
+          label={t("title")}
+          value={view}
+          onChange={setView}
+          options={[
+            { value: "halls", label: t("byHall") },
+            { value: "orders", label: t("orders") },
+          ]}
+        />
+      </ListScreen>
+      {openSale && <SettlementSheet sale={openSale} onClose={() => setOpenSale(undefined)} />}
+      {pricing && <PricesSheet onClose={() => setPricing(false)} />}
+    </>
+  );
 }

@@ -1,1 +1,2 @@
+export { HallCharges } from "./HallCharges";
 export { SalesScreen } from "./SalesScreen";

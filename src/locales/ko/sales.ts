@@ -1,3 +1,22 @@
 export default {
   title: "매출",
+  from: "시작일",
+  to: "종료일",
+  total: "청구 합계",
+  open: "이 중 미정산 {{sum}}",
+  count: "{{count}}건",
+  byHall: "추모관별",
+  orders: "주문 목록",
+  kind: { video: "추모 영상", gifts: "답례품", monitor: "모니터" },
+  settlement: { open: "미정산", settled: "정산 완료", refunded: "환불" },
+  notBilled: "청구 안 함",
+  refundNote: "청구에서만 빠집니다. 배송을 멈추려면 배송 현황에서 주문을 취소해 주세요.",
+  empty: { title: "이 기간에는 매출이 없습니다", message: "기간을 바꿔 보세요." },
+  prices: {
+    title: "가격 설정",
+    note: "추모관마다 한 번만 청구됩니다. 이미 판매된 건은 바뀌지 않습니다.",
+    video: "추모 영상 (원)",
+    monitor: "빈소 모니터 (원)",
+  },
+  charges: { title: "지금까지의 이용 금액", note: "장례 비용과 함께 정산됩니다." },
 };
