@@ -34,6 +34,19 @@ async function bundleServer(folder: string) {
   });
 }
 
+async function bundleDisplay(folder: string) {
+  await build({
+    absWorkingDir: ROOT,
+    entryPoints: { display: "server/browser/display/main.ts" },
+    outdir: folder,
+    bundle: true,
+    minify: true,
+    // A television keeps the browser that it was sold with. This one is from 2018.
+    target: "chrome56",
+    logLevel: "warning",
+  });
+}
+
 async function precompress(file: string) {
   const bytes = await readFile(join(ROOT, file));
   if (bytes.length < WORTH_COMPRESSING_BYTES) return;
@@ -58,6 +71,7 @@ async function exportWebApp(folder: string) {
 
 const PARTS = {
   server: { make: bundleServer, inputs: ["server/src", "package.json"] },
+  browser: { make: bundleDisplay, inputs: ["server/browser"] },
   web: {
     make: exportWebApp,
     inputs: ["src", "assets", "public", "app.config.ts", "babel.config.cjs", "metro.config.cjs"],

@@ -1,1 +1,3 @@
-export {};
+export * from "./endpoints";
+export * from "./feed";
+export * from "./pair-code";

@@ -12,6 +12,8 @@ export interface PageParts {
   /** Our own CSS and script, never built from users' text. The policy lets nothing else run, nor a `style` attribute. */
   style?: string;
   script?: string;
+  /** A longer script, built from server/browser. */
+  scriptUrl?: string;
   body: ReactNode;
 }
 
@@ -24,7 +26,7 @@ const allow = (source: string) => `'sha256-${createHash("sha256").update(source)
 
 export function renderPage(
   publicUrl: string,
-  { title, language = "ko", head, style = "", script, body }: PageParts,
+  { title, language = "ko", head, style = "", script, scriptUrl, body }: PageParts,
 ): Page {
   const css = (BASE_STYLE + style).replace(/\s*\n\s*/g, " ");
   const markup = renderToStaticMarkup(
@@ -42,13 +44,14 @@ export function renderPage(
       <body>
         {body}
         {script && <script dangerouslySetInnerHTML={{ __html: script }} />}
+        {scriptUrl && <script src={scriptUrl} />}
       </body>
     </html>,
   );
   const policy = [
     `default-src 'self' ${publicUrl} data:`,
     `style-src ${allow(css)}`,
-    `script-src ${script ? allow(script) : "'none'"}`,
+    `script-src ${script ? allow(script) : scriptUrl ? "'self'" : "'none'"}`,
     "object-src 'none'; base-uri 'none'; form-action 'self'; frame-ancestors 'none'",
   ];
   return {

@@ -9,6 +9,7 @@ const HASHED_FILE = /^\/app\/(_expo|assets)\//;
 /** Serves the app's web build at /app/. Any path that is not a file is a screen, and gets the app's one page. */
 export async function serveWebApp(app: FastifyInstance, settings: Settings): Promise<void> {
   app.get("/", { schema: { hide: true } }, (_request, reply) => reply.redirect("/app/"));
+  await app.register(fastifyStatic, { root: packagePath("dist/browser"), prefix: "/scripts/", decorateReply: false });
   await app.register(
     async (scope) => {
       scope.addHook("onRequest", async (request, reply) => {
