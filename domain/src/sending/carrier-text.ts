@@ -1,6 +1,7 @@
 import { splitGraphemes } from "unicode-segmenter/grapheme";
 import { Refusal, tidyParagraphs } from "../common";
 import { LIMITS } from "../limits";
+import { initialOf } from "../recipients";
 // The two-byte characters of EUC-KR. Phones have no decoder to ask.
 import EUC_KR from "./euc-kr.json";
 
@@ -24,7 +25,6 @@ const LOOK_ALIKES: [RegExp, string][] = [
 ];
 const UNKNOWN_LETTER = "□";
 const FINAL_CONSONANTS = "ㄱㄲㄳㄴㄵㄶㄷㄹㄺㄻㄼㄽㄾㄿㅀㅁㅂㅄㅅㅆㅇㅈㅊㅋㅌㅍㅎ";
-const FIRST_CONSONANTS = "ㄱㄲㄴㄷㄸㄹㅁㅂㅃㅅㅆㅇㅈㅉㅊㅋㅌㅍㅎ";
 const VOWELS = "ㅏㅐㅑㅒㅓㅔㅕㅖㅗㅘㅙㅚㅛㅜㅝㅞㅟㅠㅡㅢㅣ";
 
 let repertoire: Set<string> | undefined;
@@ -40,7 +40,7 @@ const allCarried = (text: string) => [...text].every(isCarried);
 function spellSyllable(syllable: string): string {
   const parts = syllable.normalize("NFD");
   const open = parts.slice(0, 2).normalize("NFC");
-  const spelled = FIRST_CONSONANTS.charAt(parts.charCodeAt(0) - 0x1100) + VOWELS.charAt(parts.charCodeAt(1) - 0x1161);
+  const spelled = initialOf(syllable) + VOWELS.charAt(parts.charCodeAt(1) - 0x1161);
   const final = parts.length > 2 ? FINAL_CONSONANTS.charAt(parts.charCodeAt(2) - 0x11a8) : "";
   return (isCarried(open) ? open : spelled) + final;
 }

@@ -1,0 +1,3 @@
+export { FoldedRows } from "./FoldedRows";
+export { RecipientPicker } from "./RecipientPicker";
+export { useKept } from "./use-kept";
