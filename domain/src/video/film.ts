@@ -61,3 +61,10 @@ export const videoPriceSchema = z.object({
   charged: z.boolean(),
 });
 export type VideoPrice = z.infer<typeof videoPriceSchema>;
+
+/** The opening card's "1941 – 2027". One year alone would be unclear, so it says which it is. */
+export function lifeYearsOf({ birthDate, deathDate }: { birthDate: string | null; deathDate: string | null }): string {
+  const [born, died] = [birthDate?.slice(0, 4), deathDate?.slice(0, 4)];
+  if (born && died) return `${born} – ${died}`;
+  return born ? `${born}년생` : died ? `– ${died}` : "";
+}

@@ -63,8 +63,6 @@ export const notPicture = (name?: string) =>
 
 export const damagedFile = (name?: string) => new Refusal(415, "damaged_file", aboutFile(name, DAMAGED));
 
-export const diskFull = () => new Refusal(507, "disk_full", DISK_FULL);
-
 export function tooMany(kind: MediaKind, most: number): Refusal {
   const wordings: Record<MediaKind, Wording> = {
     photo: { ko: `사진은 ${most}장까지 넣을 수 있습니다.`, en: `You can add up to ${most} photos.` },

@@ -1,0 +1,104 @@
+import { cacheNameOf, costOf, type Piece } from "./plan";
+
+/** Someone waits for it; someone probably will; it is nice to have. */
+export const URGENCY = { awaited: 0, expected: 1, spare: 2 } as const;
+
+export interface Wish {
+  hallId: string;
+  urgency: (typeof URGENCY)[keyof typeof URGENCY];
+  signal: AbortSignal;
+  /** Called with the share of the work that is done, from 0 to 1. */
+  onProgress?: (share: number) => void;
+}
+
+interface Order extends Wish {
+  missing: Map<string, Piece>;
+  settle: (failure?: unknown) => void;
+  report: () => void;
+}
+
+export interface Workshop {
+  /** How many pieces may be in the making at once. */
+  slots: number;
+  has(name: string): Promise<boolean>;
+  /** `crowded` is false when the piece may spread over cores that would otherwise be idle. */
+  make(piece: Piece, crowded: boolean): Promise<void>;
+}
+
+const totalCost = (pieces: Map<string, Piece>) => [...pieces.values()].reduce((sum, piece) => sum + costOf(piece), 0);
+
+/** Shares the cores among halls, piece by piece. A piece that several orders need is made once. */
+export class Scheduler {
+  private readonly orders = new Set<Order>();
+  /** The hall for which each running piece was started. */
+  private readonly running = new Map<string, string>();
+
+  constructor(private readonly workshop: Workshop) {}
+
+  /** Resolves when all the pieces are in the cache. They are started in the order given. */
+  async provide(pieces: Piece[], wish: Wish): Promise<void> {
+    const missing = new Map(pieces.map((piece) => [cacheNameOf(piece), piece]));
+    const whole = totalCost(missing);
+    await Promise.all([...missing.keys()].map(async (name) => (await this.workshop.has(name)) && missing.delete(name)));
+    wish.signal.throwIfAborted();
+
+    return new Promise((resolve, reject) => {
+      const abort = () => order.settle(wish.signal.reason);
+      const order: Order = {
+        ...wish,
+        missing,
+        settle: (failure) => {
+          this.orders.delete(order);
+          wish.signal.removeEventListener("abort", abort);
+          if (failure) reject(failure);
+          else resolve();
+        },
+        report: () => {
+          wish.onProgress?.(1 - totalCost(missing) / whole);
+          if (missing.size === 0) order.settle();
+        },
+      };
+      wish.signal.addEventListener("abort", abort);
+      this.orders.add(order);
+      order.report();
+      this.fillSlots();
+    });
+  }
+
+  private fillSlots(): void {
+    while (this.running.size < this.workshop.slots) {
+      const load = (order: Order) => [...this.running.values()].filter((hallId) => hallId === order.hallId).length;
+      // With equal shares the smaller order goes first, so that it also gets its turn when slots are fewer than halls.
+      const inTurn = [...this.orders].sort(
+        (a, b) => a.urgency - b.urgency || load(a) - load(b) || a.missing.size - b.missing.size,
+      );
+      const waiting = inTurn.flatMap((order) =>
+        [...order.missing].filter(([name]) => !this.running.has(name)).map(([name, piece]) => ({ order, name, piece })),
+      );
+      const [next] = waiting;
+      if (!next) return;
+      const rivals = new Set(
+        waiting.filter(({ order }) => order.urgency === next.order.urgency).map(({ name }) => name),
+      );
+      this.running.set(next.name, next.order.hallId);
+      void this.run(next.name, next.piece, rivals.size > this.workshop.slots);
+    }
+  }
+
+  private async run(name: string, piece: Piece, crowded: boolean): Promise<void> {
+    let failure: unknown;
+    try {
+      // Another process may have made it since the order came.
+      if (!(await this.workshop.has(name))) await this.workshop.make(piece, crowded);
+    } catch (error) {
+      failure = error;
+    }
+    this.running.delete(name);
+    for (const order of this.orders) {
+      if (!order.missing.delete(name)) continue;
+      if (failure) order.settle(failure);
+      else order.report();
+    }
+    this.fillSlots();
+  }
+}

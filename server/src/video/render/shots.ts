@@ -1,0 +1,92 @@
+import { readFile, writeFile } from "node:fs/promises";
+import { startFfmpeg } from "../ffmpeg";
+import { CAPTION_BAND, drawCaption, drawCard, pixelsOf } from "./artwork";
+import type { PieceCache } from "./cache";
+import { clipPicture } from "./clip-picture";
+import { blameClip, RenderFault } from "./faults";
+import { FADE_FRAMES, FRAME, PLATE } from "./format";
+import { Picture } from "./kernel";
+import { motionOf } from "./motion";
+import { cacheNameOf, CLIP_CAPTION_FRAMES, type ClipShot, type Shot } from "./plan";
+import { drawPlate } from "./plate";
+
+const CAPTION_FADE_FRAMES = FADE_FRAMES / 2;
+
+/** A caption comes in the second half of a cross-fade and goes in the first, so that two never overlap. */
+function captionOpacity(shot: Shot, frame: number): number {
+  const end = Math.min(shot.frames - CAPTION_FADE_FRAMES, CLIP_CAPTION_FRAMES);
+  return Math.max(0, Math.min(1, Math.min(frame - CAPTION_FADE_FRAMES, end - frame) / CAPTION_FADE_FRAMES));
+}
+
+/** Plays one shot at a time into its `frame`. A cross-fade takes two. */
+export class ShotPlayer {
+  readonly frame = new Picture(FRAME);
+  private readonly plate = new Picture(PLATE);
+  private readonly caption = new Picture(CAPTION_BAND);
+  private readonly captionAlpha = new Picture(CAPTION_BAND);
+
+  constructor(private readonly cache: PieceCache) {}
+
+  /** Yields each time that `frame` holds the next frame. The caller may draw over it. */
+  async *play(shot: Shot, start: number, frames: number): AsyncGenerator<void> {
+    const caption = "caption" in shot ? shot.caption : null;
+    if (caption) this.caption.paint(pixelsOf(drawCaption(caption)), this.captionAlpha);
+    let position = start;
+    for await (const frame of this.bareFrames(shot, start, frames)) {
+      // After the motion, so that the words stand still.
+      if (caption) frame.overlayBottom(this.caption, this.captionAlpha, captionOpacity(shot, position++));
+      yield;
+    }
+  }
+
+  private async *bareFrames(shot: Shot, start: number, frames: number): AsyncGenerator<Picture> {
+    if (shot.type === "clip") return yield* this.clipFrames(shot, start, frames);
+    if (shot.type === "photo") {
+      await this.loadPlate(shot.file);
+      const windowAt = motionOf(shot.file);
+      for (let position = start; position < start + frames; position++) {
+        this.frame.showWindow(this.plate, windowAt(position / shot.frames));
+        yield this.frame;
+      }
+      return;
+    }
+    this.frame.paint(pixelsOf(await drawCard(shot)));
+    const card = this.frame.bytes.slice();
+    for (let count = 0; count < frames; count++) {
+      this.frame.bytes.set(card);
+      yield this.frame;
+    }
+  }
+
+  private async loadPlate(file: string): Promise<void> {
+    const name = cacheNameOf({ type: "plate", file });
+    if (await this.cache.has(name)) return this.plate.bytes.set(await readFile(this.cache.pathOf(name)));
+    const pixels = await drawPlate(await readFile(file)).catch((error: unknown) => {
+      throw new RenderFault("damaged_item", String(error), file);
+    });
+    this.plate.paint(pixels);
+    await this.cache.write(name, (path) => writeFile(path, this.plate.bytes));
+  }
+
+  private async *clipFrames({ file, clip }: ClipShot, start: number, frames: number): AsyncGenerator<Picture> {
+    const decoder = startFfmpeg([...clipPicture(file, clip, start, frames), "-f", "rawvideo", "pipe:1"]);
+    const { bytes } = this.frame;
+    let [filled, missing] = [0, frames];
+    try {
+      for await (let chunk of decoder.process.stdout as AsyncIterable<Buffer>) {
+        while (chunk.length > 0) {
+          const copied = chunk.copy(bytes, filled);
+          chunk = chunk.subarray(copied);
+          filled = (filled + copied) % bytes.length;
+          if (filled > 0) continue;
+          missing--;
+          yield this.frame;
+        }
+      }
+      await decoder.finished.catch(blameClip(file));
+      if (missing > 0) throw new RenderFault("damaged_item", `${missing} frames could not be decoded`, file);
+    } finally {
+      decoder.process.kill("SIGKILL");
+    }
+  }
+}
