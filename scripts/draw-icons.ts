@@ -6,21 +6,18 @@ import { ROOT } from "./lib/project";
 const GRAPHITE = "#2E2A37";
 const PETAL = "#F7F5FA";
 
-const RINGS = [
-  { petals: 16, reach: 100, width: 15, turn: 0 },
-  { petals: 16, reach: 72, width: 11.5, turn: 0.5 },
-  { petals: 12, reach: 44, width: 9.5, turn: 0 },
-];
+const PETALS = 55;
+const GOLDEN_ANGLE = 137.508;
 
 /** White petals parted by black, for use as a mask. */
 function flower(scale: number) {
-  const petals = RINGS.flatMap(({ petals: count, reach, width, turn }) =>
-    Array.from({ length: count }, (_, index) => {
-      const outline = `M0 0C${width} ${-reach * 0.5} ${width * 1.4} ${-reach} 0 ${-reach}C${-width * 1.4} ${-reach} ${-width} ${-reach * 0.5} 0 0`;
-      return `<path d="${outline}" transform="rotate(${((index + turn) * 360) / count})"/>`;
-    }),
-  );
-  return `<g transform="scale(${scale})" fill="#fff" stroke="#000" stroke-width="2.6">${petals.join("")}<circle r="13"/></g>`;
+  const petals = Array.from({ length: PETALS }, (_, index) => {
+    const reach = 100 * ((PETALS - index + 1) / (PETALS + 1)) ** 0.56;
+    const width = 6 + reach * 0.125;
+    const outline = `M0 0C${width} ${-reach * 0.45} ${width * 1.15} ${-reach * 0.88} 0 ${-reach}C${-width * 1.15} ${-reach * 0.88} ${-width} ${-reach * 0.45} 0 0`;
+    return `<path d="${outline}" transform="rotate(${index * GOLDEN_ANGLE})"/>`;
+  });
+  return `<g transform="scale(${scale})" fill="#fff" stroke="#000" stroke-width="2.1" stroke-linejoin="round">${petals.join("")}<circle r="7"/></g>`;
 }
 
 const ICONS = {

@@ -6,7 +6,7 @@ import { Touchable } from "./Touchable";
 
 const LOOKS = {
   primary: { box: { ...fills.dark, ...shadow.raised }, text: color.onDark },
-  secondary: { box: { backgroundColor: color.field, borderWidth: 1, borderColor: color.hairline }, text: color.text },
+  secondary: { box: { backgroundColor: color.field, borderWidth: 1, borderColor: color.buttonEdge }, text: color.text },
   quiet: { box: {}, text: color.textSecondary },
   danger: { box: { backgroundColor: tones.bad.fill }, text: color.error },
 } satisfies Record<string, { box: ViewStyle; text: string }>;

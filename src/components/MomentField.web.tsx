@@ -1,27 +1,45 @@
-import { useState, type CSSProperties } from "react";
-import { View } from "react-native";
-import { color, font, size, space, typeScale } from "@/theme/tokens";
+import { formatDay, formatTime } from "@memorial/domain";
+import { useRef, useState, type CSSProperties } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useLanguage } from "@/locales";
+import { color, font, space, typeScale } from "@/theme/tokens";
 import { FieldFrame, fieldStyles } from "./FieldFrame";
+import { Icon } from "./Icon";
+import { Inline } from "./Layout";
 import type { MomentFieldProps } from "./MomentField.types";
+import { Text } from "./Text";
 
 const inputStyle: CSSProperties = {
-  flex: 1,
-  minWidth: 0,
-  minHeight: size.touch,
+  position: "absolute",
+  inset: 0,
+  boxSizing: "border-box",
+  width: "100%",
+  height: "100%",
   padding: `0 ${space.md}px 0 ${space.lg}px`,
   border: 0,
   outline: 0,
   background: "none",
   color: color.text,
+  cursor: "pointer",
   fontFamily: font.regular.fontFamily,
   fontSize: typeScale.body.fontSize,
 };
 
 // Without a last day, a browser takes years of six digits.
 const LAST_DAY = "2199-12-31";
+const WHOLE_VALUE = { date: /^[12]\d{3}-\d\d-\d\d$/, time: /^\d\d:\d\d/ };
 
+/** Reads as on a phone, weekday and all. The browser's own input lies over it, and shows only for typing. */
 export function MomentField({ mode, value, onChange, min, max = LAST_DAY, disabled, ...frame }: MomentFieldProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
   const [focused, setFocused] = useState(false);
+  const [typing, setTyping] = useState(false);
+  const byPointer = useRef(false);
+  const words =
+    value && WHOLE_VALUE[mode].test(value) ? (mode === "date" ? formatDay : formatTime)(value, language) : value;
+
   return (
     <FieldFrame {...frame}>
       <View
@@ -32,6 +50,12 @@ export function MomentField({ mode, value, onChange, min, max = LAST_DAY, disabl
           disabled && fieldStyles.locked,
         ]}
       >
+        <Inline aria-hidden grow style={[styles.words, typing && styles.covered]}>
+          <Text tone={words ? "primary" : "tertiary"} style={styles.value}>
+            {words || t("choose")}
+          </Text>
+          <Icon name={mode === "date" ? "calendar-outline" : "time-outline"} size={20} color={color.textSecondary} />
+        </Inline>
         <input
           type={mode}
           aria-label={frame.label}
@@ -40,11 +64,27 @@ export function MomentField({ mode, value, onChange, min, max = LAST_DAY, disabl
           {...(mode === "date" && { min, max })}
           readOnly={disabled}
           onChange={(event) => onChange(event.target.value)}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
-          style={inputStyle}
+          onPointerDown={() => (byPointer.current = true)}
+          onClick={(event) => !disabled && !typing && event.currentTarget.showPicker?.()}
+          onKeyDown={() => setTyping(true)}
+          onFocus={() => {
+            setFocused(true);
+            setTyping(!byPointer.current);
+          }}
+          onBlur={() => {
+            byPointer.current = false;
+            setFocused(false);
+            setTyping(false);
+          }}
+          style={{ ...inputStyle, opacity: typing ? 1 : 0 }}
         />
       </View>
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  words: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  covered: { opacity: 0 },
+  value: { flex: 1 },
+});

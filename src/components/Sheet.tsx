@@ -28,11 +28,15 @@ export interface SheetProps {
   dirty?: boolean;
   /** Leaves out the card around the children. */
   bare?: boolean;
+  /** The children are Rows, as in a picker. */
+  rows?: boolean;
   /** Between the card and the buttons: an ActionError, a Delete button. */
   footer?: ReactNode;
   children?: ReactNode;
   testID?: string;
 }
+
+const ON_WEB = Platform.OS === "web";
 
 const Paper = ({ style }: BottomSheetBackgroundProps) => <View pointerEvents="none" style={[style, styles.paper]} />;
 
@@ -56,32 +60,42 @@ function OpenSheet(props: SheetProps) {
       <GestureHandlerRootView style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} onPress={askToClose} style={StyleSheet.absoluteFill} />
         <BottomSheet
+          // Otherwise a browser scrolls the sheet's clipped frame to a field that is focused while it slides in.
+          detached={ON_WEB}
           accessible={false}
           accessibilityRole="none"
           accessibilityLabel={null}
           backgroundComponent={Paper}
           handleComponent={Grip}
-          topInset={insets.top + space.xl}
+          topInset={insets.top + size.touch}
           // A browser's drag selects text or scrolls.
-          enableContentPanningGesture={Platform.OS !== "web"}
+          enableContentPanningGesture={!ON_WEB}
           enablePanDownToClose={!dirty && !busy}
           keyboardBlurBehavior="restore"
           onClose={onClose}
           style={{ marginHorizontal: Math.max(0, (width - size.readable) / 2) }}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]} testID={props.testID}>
+            <View>
+              <Inline style={styles.heading}>
+                <Column gap="xs" grow>
+                  <Text variant="heading" heading={2}>
+                    {title}
+                  </Text>
+                  {!!description && <Text variant="secondary">{description}</Text>}
+                </Column>
+                {!onSave && <IconButton icon="close" label={t("close")} onPress={askToClose} />}
+              </Inline>
+            </View>
             <InSheetContext value>
-              <Column testID={props.testID} style={[styles.content, { paddingBottom: insets.bottom + space.gutter }]}>
-                <Inline style={styles.heading}>
-                  <Column gap="xs" grow>
-                    <Text variant="heading" heading={2}>
-                      {title}
-                    </Text>
-                    {!!description && <Text variant="secondary">{description}</Text>}
-                  </Column>
-                  {!onSave && <IconButton icon="close" label={t("close")} onPress={askToClose} />}
-                </Inline>
-                {bare || !children ? children : <Card style={styles.card}>{children}</Card>}
+              <Column style={[styles.content, { paddingBottom: insets.bottom + space.gutter }]}>
+                {bare || !children ? (
+                  children
+                ) : (
+                  <Card rows={props.rows} style={!props.rows && styles.card}>
+                    {children}
+                  </Card>
+                )}
                 {footer}
                 {onSave && (
                   <Inline align="stretch" style={styles.buttons}>
@@ -100,7 +114,7 @@ function OpenSheet(props: SheetProps) {
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: color.scrim },
+  scrim: { flex: 1, backgroundColor: color.scrim, overflow: (ON_WEB ? "clip" : "hidden") as "hidden" },
   paper: { borderTopLeftRadius: radius.hero, borderTopRightRadius: radius.hero, backgroundColor: color.sheet },
   grip: {
     alignSelf: "center",
@@ -110,8 +124,13 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: color.hairline,
   },
-  content: { paddingHorizontal: space.gutter, paddingTop: space.xs },
-  heading: { paddingLeft: space.xs },
+  content: { paddingHorizontal: space.gutter },
+  heading: {
+    paddingLeft: space.gutter + space.xs,
+    paddingRight: space.gutter,
+    paddingBottom: space.md,
+    backgroundColor: color.sheet,
+  },
   card: { gap: space.lg },
   buttons: { marginTop: space.xs },
 });

@@ -1,7 +1,7 @@
 import { fetch } from "expo/fetch";
 import { File, Paths, UploadType } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import type { Download, Incoming, Outgoing, RawAnswer } from "./file-transfer.types";
+import { fractionReceived, type Download, type Incoming, type Outgoing, type RawAnswer } from "./transfer";
 
 /** Streams the file from disk, after the fields. */
 export async function sendFile({ url, headers, fields, file, signal, onProgress }: Outgoing): Promise<RawAnswer> {
@@ -23,7 +23,6 @@ export async function receiveFile({ url, headers, fileName, signal, onProgress }
   const response = await fetch(url, { headers, signal });
   if (!response.ok || !response.body) return { status: response.status, text: await response.text() };
 
-  const total = Number(response.headers.get("content-length"));
   const file = new File(Paths.cache, fileName);
   file.create({ overwrite: true });
   const handle = file.open();
@@ -33,7 +32,7 @@ export async function receiveFile({ url, headers, fileName, signal, onProgress }
     for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
       handle.writeBytes(chunk.value);
       received += chunk.value.length;
-      onProgress(total ? received / total : 0);
+      onProgress(fractionReceived(received, (name) => response.headers.get(name)));
     }
   } finally {
     handle.close();

@@ -1,5 +1,5 @@
 import axios from "axios";
-import type { Download, Incoming, Outgoing, RawAnswer } from "./file-transfer.types";
+import { fractionReceived, type Download, type Incoming, type Outgoing, type RawAnswer } from "./transfer";
 
 const TIME_TO_START_SAVING_MS = 60_000;
 
@@ -23,7 +23,10 @@ export async function receiveFile({ url, headers, fileName, signal, onProgress }
     signal,
     responseType: "blob",
     validateStatus: null,
-    onDownloadProgress: ({ progress }) => onProgress(progress ?? 0),
+    onDownloadProgress: ({ loaded, event }) => {
+      const request = (event as ProgressEvent).target as XMLHttpRequest;
+      onProgress(fractionReceived(loaded, (name) => request.getResponseHeader(name)));
+    },
   });
   if (status >= 300) return { status, text: await data.text() };
   return {

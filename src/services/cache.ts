@@ -1,6 +1,6 @@
 import { DAY_MS, type LiveTopic } from "@memorial/domain";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { QueryClient } from "@tanstack/react-query";
+import { QueryClient, type InfiniteData } from "@tanstack/react-query";
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
@@ -25,6 +25,7 @@ export const keyOf = (scope: Scope): readonly string[] => (typeof scope === "str
 const CACHE_FORMAT = "1";
 const KEPT_FOR_MS = 90 * DAY_MS;
 const FRESH_FOR_MS = 5000;
+const MOST_PAGES_KEPT = 5;
 const SAVE_EVERY_MS = 250;
 // Leaves room for queued edits within the 5 to 6 MB that browsers and Android allow.
 const MOST_CHARACTERS_KEPT = 1_600_000;
@@ -48,13 +49,27 @@ export async function refresh(scope?: Scope): Promise<void> {
   await Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
 }
 
+/** A list that was scrolled a long way is kept, and later read again, only as far as its first pages. */
+function firstPages(data: unknown): unknown {
+  if (typeof data !== "object" || data === null || !("pageParams" in data)) return data;
+  const { pages, pageParams } = data as InfiniteData<unknown>;
+  return { pages: pages.slice(0, MOST_PAGES_KEPT), pageParams: pageParams.slice(0, MOST_PAGES_KEPT) };
+}
+
 /** Keeps the most recently read answers that fit. */
 function serialize(stored: PersistedClient): string {
   const newestFirst = [...stored.clientState.queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
   let room = MOST_CHARACTERS_KEPT;
   const queries = newestFirst.flatMap(({ promise: _promise, state, ...query }) => {
     // A failed refresh must not cost the last good answer, and whatever is restored is due for a refresh.
-    const settled = { ...state, status: "success", error: null, fetchFailureReason: null, isInvalidated: true };
+    const settled = {
+      ...state,
+      data: firstPages(state.data),
+      status: "success",
+      error: null,
+      fetchFailureReason: null,
+      isInvalidated: true,
+    };
     const text = JSON.stringify({ ...query, state: settled });
     if (text.length > room) return [];
     room -= text.length;

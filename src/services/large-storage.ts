@@ -6,6 +6,8 @@ const PIECE = /[^]{1,400000}/gu;
 const piecesOf = async (key: string) =>
   (await AsyncStorage.getAllKeys()).filter((stored) => stored.startsWith(`${key}#`)).sort();
 
+const remove = async (keys: string[]) => (keys.length > 0 ? AsyncStorage.multiRemove(keys) : undefined);
+
 /** AsyncStorage for a value of up to a few megabytes. */
 export const largeStorage = {
   async getItem(key: string): Promise<string | null> {
@@ -14,16 +16,13 @@ export const largeStorage = {
   },
 
   async setItem(key: string, value: string): Promise<void> {
-    const pieces = value.match(PIECE) ?? [];
-    const count = Math.max(pieces.length, (await piecesOf(key)).length);
-    // Pieces left from a longer value are emptied in the same write.
-    await AsyncStorage.multiSet(
-      Array.from({ length: count }, (_, index) => [`${key}#${String(index).padStart(3, "0")}`, pieces[index] ?? ""]),
-    );
+    const entries = (value.match(PIECE) ?? []).map((piece, index): [string, string] => [
+      `${key}#${String(index).padStart(3, "0")}`,
+      piece,
+    ]);
+    await AsyncStorage.multiSet(entries);
+    await remove((await piecesOf(key)).slice(entries.length));
   },
 
-  async removeItem(key: string): Promise<void> {
-    const pieces = await piecesOf(key);
-    if (pieces.length > 0) await AsyncStorage.multiRemove(pieces);
-  },
+  removeItem: async (key: string): Promise<void> => remove(await piecesOf(key)),
 };

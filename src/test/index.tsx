@@ -32,6 +32,8 @@ interface Situation {
 
 notifyManager.setNotifyFunction((notify) => void act(notify));
 
+beforeEach(() => void jest.useRealTimers());
+
 afterEach(async () => {
   cleanup();
   stopRetrying();
@@ -42,7 +44,6 @@ afterEach(async () => {
   await unloadEdits({ erase: false });
   await AsyncStorage.clear();
   await i18n.changeLanguage("ko");
-  jest.useRealTimers();
 });
 
 export const setOnline = (online: boolean) =>

@@ -11,6 +11,7 @@ export const color = {
   white: "#FFFFFF",
   ground: "#F2EFF4",
   hairline: "rgba(33,30,41,0.10)",
+  buttonEdge: "rgba(33,30,41,0.16)",
   outline: "rgba(33,30,41,0.52)",
   card: "rgba(255,255,255,0.58)",
   cardEdge: "rgba(255,255,255,0.85)",

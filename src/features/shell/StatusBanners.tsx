@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { Banner, confirmDiscard } from "@/components";
+import { Banner, confirmDiscard, Icon, Inline, Text } from "@/components";
 import { dismissEdit, useInstallation, useOnline } from "@/services";
 import { resendEdit } from "@/services/edit-queue";
 import { useEditStore, type Edit } from "@/services/edit-store";
+import { color } from "@/theme/tokens";
 
 function RefusedEdit({ edit }: { edit: Edit }) {
   const { t } = useTranslation();
@@ -47,7 +48,16 @@ export function StatusBanners({ archived }: { archived?: boolean }) {
   );
 }
 
-export function TrialBanner() {
+/** One quiet line, since it is on every screen. */
+function TrialBanner() {
   const { t } = useTranslation();
-  return useInstallation().data?.trial ? <Banner icon="flask-outline" message={t("trial")} /> : null;
+  if (!useInstallation().data?.trial) return null;
+  return (
+    <Inline gap="xs" testID="trial-banner">
+      <Icon name="information-circle-outline" size={16} color={color.textSecondary} />
+      <Text variant="caption" style={{ flex: 1 }}>
+        {t("trial")}
+      </Text>
+    </Inline>
+  );
 }

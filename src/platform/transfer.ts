@@ -22,6 +22,12 @@ export interface Incoming extends Transfer {
   fileName: string;
 }
 
+/** How far a download is. A streamed export can only estimate its length, so it never reads as complete. */
+export function fractionReceived(bytes: number, header: (name: string) => string | null): number {
+  const total = Number(header("content-length") ?? header("x-estimated-length"));
+  return total > 0 ? Math.min(bytes / total, 0.99) : 0;
+}
+
 export interface RawAnswer {
   status: number;
   text: string;

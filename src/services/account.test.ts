@@ -1,0 +1,174 @@
+import { DONE, doneSchema, endpoint, getHall, hallArchived, serverFault, signInNeeded } from "@memorial/domain";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { onlineManager } from "@tanstack/react-query";
+import { z } from "zod";
+import { endSession, startSession, useSessionStore } from "@/state";
+import { aUser, cannedServer, HALL_ID } from "@/test";
+import { followAccount } from "./account";
+import { discardCache, queryClient } from "./cache";
+import { onEditSaved, queueEdit, stopRetrying } from "./edit-queue";
+import { dismissEdit, unloadEdits, useEditStore } from "./edit-store";
+
+const addNote = endpoint({
+  method: "POST",
+  path: "/notes",
+  summary: "",
+  body: z.object({ text: z.string() }),
+  response: doneSchema,
+});
+
+const note = (text, options = {}) =>
+  queueEdit(addNote, { body: { text } }, { scope: [HALL_ID, "notice"], label: text, ...options });
+const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
+const listed = () => useEditStore.getState().edits.map(({ label, state }) => `${label} ${state}`);
+const stored = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+const read = (name, data, offline = true) =>
+  queryClient.fetchQuery({ queryKey: [name], queryFn: data, meta: { offline }, staleTime: 0, retry: false });
+
+let server;
+let stop;
+const sent = () => server.requestsTo(addNote).map(({ body }) => body.text);
+
+async function signIn(user = aUser()) {
+  await startSession({ token: "token", role: "family", user });
+  await pass();
+}
+
+/** Loses everything in memory and keeps what was on the device. */
+async function restartApp() {
+  const device = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  stop();
+  stopRetrying();
+  await Promise.all([discardCache(), unloadEdits({ erase: false })]);
+  useSessionStore.setState({ session: null });
+  await AsyncStorage.multiSet(device.reverse());
+  stop = await followAccount();
+  await pass();
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  server = cannedServer([[addNote, DONE]]);
+  stop = await followAccount();
+  await signIn();
+});
+
+afterEach(async () => {
+  await endSession();
+  await pass();
+  stop();
+});
+
+describe("queued edits", () => {
+  it("survive a restart offline, and go in order on reconnecting", async () => {
+    onlineManager.setOnline(false);
+    await Promise.all([note("a"), note("b"), note("c")]);
+    await restartApp();
+    expect(listed()).toEqual(["a waiting", "b waiting", "c waiting"]);
+    expect(sent()).toEqual([]);
+
+    onlineManager.setOnline(true);
+    await pass();
+    expect(sent()).toEqual(["a", "b", "c"]);
+    expect(listed()).toEqual([]);
+    expect(await stored()).not.toContain("edit:");
+  });
+
+  it("are stored before they are sent", async () => {
+    let storedWhenSent;
+    server.answer(addNote, async () => ((storedWhenSent = await stored()), DONE));
+    await note("first words");
+    await pass();
+    expect(storedWhenSent).toContain("first words");
+  });
+
+  it("outlast server errors under one key, and hold back the edits behind them", async () => {
+    server.answer(addNote, serverFault());
+    const id = await note("a");
+    await note("b");
+    await pass(60_000);
+    expect(new Set(server.requestsTo(addNote).map(({ headers }) => headers["Idempotency-Key"]))).toEqual(new Set([id]));
+
+    server.answer(addNote, DONE);
+    await pass(5000);
+    expect(sent().slice(-2)).toEqual(["a", "b"]);
+    expect(listed()).toEqual([]);
+  });
+
+  it("keep a refusal until it is dismissed, and go on past it", async () => {
+    server.answer(addNote, ({ body }) => (body.text === "a" ? hallArchived() : DONE));
+    const id = await note("a");
+    await note("b");
+    await pass();
+    await restartApp();
+    expect(sent()).toEqual(["a", "b"]);
+    expect(useEditStore.getState().edits).toMatchObject([{ id, refusal: { message: hallArchived().wording.ko } }]);
+    await dismissEdit(id);
+    await restartApp();
+    expect(listed()).toEqual([]);
+  });
+
+  it("carry their age at the moment of sending, and hand back the answer", async () => {
+    const saved = jest.fn();
+    const stopHearing = onEditSaved(addNote, saved);
+    onlineManager.setOnline(false);
+    await note("a", { withAge: true });
+    await pass(90_000);
+    onlineManager.setOnline(true);
+    await pass();
+    stopHearing();
+    expect(server.requestsTo(addNote)[0].body).toEqual({ text: "a", ageMs: 90_000 });
+    expect(saved).toHaveBeenCalledWith(DONE, expect.objectContaining({ label: "a" }));
+  });
+
+  it("wait for the same person after a session expires, and never go under another's name", async () => {
+    server.answer(addNote, signInNeeded());
+    await note("a");
+    await pass();
+    server.answer(addNote, DONE);
+    await signIn(aUser({ id: "someone-else" }));
+    await pass(10_000);
+    expect(sent()).toEqual(["a"]);
+
+    await endSession();
+    await signIn();
+    expect(sent()).toEqual(["a", "a"]);
+  });
+});
+
+describe("the cache", () => {
+  it("keeps only the allow-list over a restart, also after a failed refresh", async () => {
+    await read("kept", () => "hall");
+    await read("passing", () => "search", false);
+    await read("kept", () => Promise.reject(new Error("down"))).catch(() => undefined);
+    await pass(1000);
+    await restartApp();
+    expect(queryClient.getQueryState(["kept"])).toMatchObject({ data: "hall", status: "success", error: null });
+    expect(queryClient.getQueryData(["passing"])).toBeUndefined();
+  });
+
+  it("keeps a large answer in rows that Android can read, and drops the oldest when full", async () => {
+    const large = "삼가🙏".repeat(250_000);
+    await read("older", () => large);
+    await pass(1000);
+    await read("newer", () => large);
+    await pass(1000);
+    const rows = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(Math.max(...rows.map(([, value]) => Buffer.byteLength(value)))).toBeLessThan(2_000_000);
+    await restartApp();
+    expect(queryClient.getQueryData(["newer"]) === large).toBe(true);
+    expect(queryClient.getQueryData(["older"])).toBeUndefined();
+  });
+
+  it("is wiped at sign-out with the queue, even with a save still due", async () => {
+    server.answer(addNote, serverFault());
+    await note("a");
+    await read(getHall.path, () => "first");
+    await pass(1000);
+    await read(getHall.path, () => "second");
+    await endSession();
+    await pass(10_000);
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+    expect(queryClient.getQueryCache().getAll()).toEqual([]);
+  });
+});
