@@ -6,7 +6,7 @@ import type { Context } from "../lib/context";
 import { flush } from "../lib/durable";
 import { SECRETS_FILE } from "../lib/secrets";
 import { StartupError } from "../lib/startup-error";
-import { FILE_KEY } from "../lib/storage";
+import { FILE_KEY, scratchPath } from "../lib/storage";
 import type { FileReport } from "./check";
 import { DUMP_FILE, MANIFEST_FILE, takeSnapshot, withUpkeepLock } from "./snapshot";
 
@@ -19,22 +19,24 @@ export const BACKUP_CONTENTS = [DUMP_FILE, SECRETS_FILE, "media", MANIFEST_FILE]
 export async function writeBackup(ctx: Context, file: string, signal?: AbortSignal): Promise<FileReport> {
   const tar = await import("tar");
   const partial = `${file}.partial`;
+  const folder = scratchPath(ctx.settings, "backup");
   return withUpkeepLock(ctx, async (client) => {
     await rm(partial, { force: true });
     const output = await open(partial, "wx", 0o600);
     try {
-      const { folder, ...report } = await takeSnapshot(ctx, { client, signal });
+      const report = await takeSnapshot(ctx, folder, { client, signal });
       const archive = tar.create(
         { cwd: folder, portable: true, strict: true, maxReadSize: CHUNK_BYTES },
         BACKUP_CONTENTS,
       );
-      await pipeline(archive, output.createWriteStream(), { signal }).finally(() => rm(folder, { recursive: true }));
+      await pipeline(archive, output.createWriteStream(), { signal });
       await flush(partial);
       await rename(partial, file);
       await flush(dirname(file));
       return report;
     } finally {
       await output.close();
+      await rm(folder, { recursive: true, force: true });
       await rm(partial, { force: true });
     }
   });

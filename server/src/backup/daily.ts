@@ -6,10 +6,12 @@ import type { Context } from "../lib/context";
 import { flush } from "../lib/durable";
 import type { Queue } from "../lib/jobs";
 import { flushTree } from "./flush-tree";
-import { backupsFolder, takeSnapshot, withUpkeepLock } from "./snapshot";
+import { takeSnapshot, withUpkeepLock } from "./snapshot";
 import { sweepFiles } from "./sweep";
 
 const DAILY_BACKUPS_KEPT = 14;
+
+const backupsFolder = ({ dataDir }: { dataDir: string }) => join(dataDir, "backups");
 
 /** The dates of the daily backups, oldest first. */
 export async function dailyBackups(settings: { dataDir: string }): Promise<string[]> {
@@ -26,7 +28,9 @@ export function takeDailyBackup(ctx: Context, signal?: AbortSignal): Promise<voi
     if (earlier.includes(today)) return;
 
     const previous = earlier.map((date) => join(home, date)).at(-1);
-    const { folder, files, damage } = await takeSnapshot(ctx, { client, signal, previous });
+    const folder = join(home, "draft");
+    await rm(folder, { recursive: true, force: true });
+    const { files, damage } = await takeSnapshot(ctx, folder, { client, signal, previous });
     await flushTree(folder);
     await rename(folder, join(home, today));
     await flush(home);

@@ -1,4 +1,4 @@
-import { constants, copyFile, link, mkdir, rm, writeFile } from "node:fs/promises";
+import { constants, copyFile, link, mkdir, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import type pg from "pg";
 import { z } from "zod";
@@ -19,8 +19,6 @@ export const manifestSchema = z.object({
 });
 
 const UPKEEP_LOCK = 4301;
-
-export const backupsFolder = ({ dataDir }: { dataDir: string }): string => join(dataDir, "backups");
 
 /** Backups and the sweep take turns, so that no file goes between a backup's listing it and keeping it. */
 export async function withUpkeepLock<Result>({ pool }: Context, work: (client: pg.PoolClient) => Promise<Result>) {
@@ -54,15 +52,14 @@ interface SnapshotOptions {
 }
 
 /**
- * Makes a backup in the folder `backups/draft`, and returns its path. The dump and the list of files come from one
- * database snapshot, so they agree whatever is written meanwhile. The caller holds the upkeep lock.
+ * Makes a backup in a new folder. The dump and the list of files come from one database snapshot, so they agree whatever
+ * is written meanwhile. The caller holds the upkeep lock.
  */
 export async function takeSnapshot(
   { settings, databaseUrl, clock }: Context,
+  folder: string,
   { client, signal, previous }: SnapshotOptions,
-): Promise<FileReport & { folder: string }> {
-  const folder = join(backupsFolder(settings), "draft");
-  await rm(folder, { recursive: true, force: true });
+): Promise<FileReport> {
   await mkdir(join(folder, "media"), { recursive: true, mode: 0o700 });
 
   await client.query("begin isolation level repeatable read read only");
@@ -97,5 +94,5 @@ export async function takeSnapshot(
   };
   const manifest: z.infer<typeof manifestSchema> = { format: 1, takenAt, checksums };
   await writeFile(join(folder, MANIFEST_FILE), JSON.stringify(manifest, null, 2));
-  return { folder, files: files.length, damage };
+  return { files: files.length, damage };
 }

@@ -45,5 +45,6 @@ export const COMMANDS: Record<string, Command> = {
     options: ["trial"],
     run: async (call) => (await import("./upkeep")).restore(call),
   },
+  "vendor-key": { options: ["trial"], run: async (call) => (await import("./upkeep")).printVendorKey(call) },
   check: { options: ["trial"], run: async (call) => (await import("./upkeep")).check(call) },
 };

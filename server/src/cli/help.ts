@@ -12,6 +12,7 @@ Commands
     --force              replace the file if it exists
   restore <file>       Fill an empty DATA_DIR from a backup file or a daily backup's folder
   check                Verify every stored file against its row and checksum
+  vendor-key           Print the key to give to the gift vendor
 
 Settings, read from the environment
   HOST, PORT     Where it listens (127.0.0.1, 4300)
@@ -21,6 +22,6 @@ Settings, read from the environment
   SMS_URL        Kannel's sendsms URL. Without it, texts are printed and kept in DATA_DIR/outbox.jsonl
   SMTP_URL       A mail server, for sign-in by e-mail
   MAIL_FROM      The sender of e-mails (no-reply at PUBLIC_URL's host)
-  VENDOR_KEY     The gift vendor's bearer key (generated, in DATA_DIR/secrets.json)
+  VENDOR_KEY     The gift vendor's bearer key (generated)
   TRUST_PROXY    The addresses of proxies whose X-Forwarded-For is believed
   LOG_LEVEL      silent, error, warn, info or debug (info on a public server, else warn)`;

@@ -1,16 +1,20 @@
 import { existsSync, statSync } from "node:fs";
 import { join, resolve } from "node:path";
 import { checkFiles, restoreBackup, writeBackup, type Damage } from "../backup";
-import { SECRETS_FILE } from "../lib/secrets";
+import { openSecrets, SECRETS_FILE } from "../lib/secrets";
 import { openServices, type Services } from "../lib/services";
 import type { Settings } from "../lib/settings";
 import { StartupError } from "../lib/startup-error";
 import type { Invocation } from "./commands";
 
 /** A mistyped DATA_DIR must not pass for a sound installation, or give an empty backup. */
-async function withInstallation<Result>(settings: Settings, use: (services: Services) => Promise<Result>) {
+function requireInstallation(settings: Settings) {
   if (!statSync(join(settings.dataDir, SECRETS_FILE), { throwIfNoEntry: false }))
     throw new StartupError(`There is no installation in ${settings.dataDir}. Check DATA_DIR.`);
+}
+
+async function withInstallation<Result>(settings: Settings, use: (services: Services) => Promise<Result>) {
+  requireInstallation(settings);
   const services = await openServices(settings);
   return use(services).finally(() => services.close());
 }
@@ -42,4 +46,9 @@ export async function check({ settings, signal }: Invocation) {
   const { files, damage } = await withInstallation(settings, (services) => checkFiles(services, signal));
   reportDamage(damage, files);
   console.log(`All ${files} stored files match their checksums.`);
+}
+
+export async function printVendorKey({ settings }: Invocation) {
+  requireInstallation(settings);
+  console.log((await openSecrets(settings)).vendorKey);
 }

@@ -12,10 +12,10 @@ export type BuiltServer = Awaited<ReturnType<typeof startBuiltServer>>;
  * The built server in a process of its own, with a new data folder and its private database. `services` and `db` are
  * opened on the same folder from this process, for making people and records quickly.
  */
-export async function startBuiltServer({ env = {} as Settings, args = [] as string[] } = {}) {
+export async function startBuiltServer({ env, args, cli }: { env?: Settings; args?: string[]; cli?: string } = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), "memorial-"));
   const settings = { DATA_DIR: dataDir, ...env };
-  const command = await startServe(settings, args);
+  const command = await startServe(settings, args, cli);
   const { url, pid, output } = command;
   const services = await openServices(readSettings({ PUBLIC_URL: url, ...settings, LOG_LEVEL: "silent" }));
   return {

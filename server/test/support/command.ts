@@ -10,9 +10,9 @@ export default function buildServer() {
 export type Settings = Record<string, string | undefined>;
 
 /** Starts the built `funeral-memorial`, with no settings but the given ones. */
-export function startCommand(args: string[], settings: Settings = {}) {
+export function startCommand(args: string[], settings: Settings = {}, cli = packagePath("dist/server/cli.js")) {
   const { PATH, HOME, TMPDIR } = process.env;
-  const child = spawn(process.execPath, [packagePath("dist/server/cli.js"), ...args], {
+  const child = spawn(process.execPath, [cli, ...args], {
     env: { PATH, HOME, TMPDIR, ...settings },
     stdio: ["ignore", "pipe", "pipe"],
   });
@@ -41,8 +41,8 @@ export function startCommand(args: string[], settings: Settings = {}) {
 export const runCommand = (args: string[], settings?: Settings) => startCommand(args, settings).ended;
 
 /** Starts `serve` on a free port, and resolves when it listens. */
-export async function startServe(settings: Settings, args: string[] = []) {
-  const command = startCommand(["serve", ...args], { PORT: "0", ...settings });
+export async function startServe(settings: Settings, args: string[] = [], cli?: string) {
+  const command = startCommand(["serve", ...args], { PORT: "0", ...settings }, cli);
   await command.printed(/Ctrl-C|"listening"/);
   const [, url = ""] =
     /(?:listens on |"url":")(http:[^\s"]+)/.exec(command.output()) ??

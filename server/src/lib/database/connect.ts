@@ -29,7 +29,7 @@ export function connectDatabase(url: string, log: Logger): { db: Database; pool:
     options: "-c synchronous_commit=on -c jit=off",
   });
   // Unheard, a connection lost to a database restart would end the process.
-  pool.on("error", (err) => log.warn({ err }, "database connection lost"));
+  pool.on("error", (err) => pool.ending || log.warn({ err }, "database connection lost"));
   pool.on("connect", (client) => client.on("error", () => undefined));
   const plugins = [new CamelCasePlugin({ maintainNestedObjectKeys: true })];
   return { db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins }), pool };
