@@ -49,3 +49,8 @@ jest.mock("expo-video", () => {
   };
   return { VideoView: "VideoView", useVideoPlayer: () => player };
 });
+
+jest.mock("expo-audio", () => {
+  const player = { play: jest.fn(), pause: jest.fn(), replace: jest.fn() };
+  return { setAudioModeAsync: jest.fn(), useAudioPlayer: () => player };
+});
