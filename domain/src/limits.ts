@@ -16,6 +16,8 @@ export const LIMITS = {
   accountDigits: { min: 10, max: 16 },
   noticeRecipients: 300,
   noticeTextsAHall: 10_000,
+  noticeTextDays: 30,
+  recipientEntries: 3000,
   phoneCharacters: 100,
   pastedCharacters: 200_000,
   textBytes: { short: 90, long: 2000 },

@@ -1,4 +1,4 @@
-import type { LiveTopic, SendFailure } from "@memorial/domain";
+import { carrierText, textTooLong, type LiveTopic, type SendFailure } from "@memorial/domain";
 import { randomUUID } from "node:crypto";
 import { transact, type Context } from "./context";
 import { publish } from "./events";
@@ -19,11 +19,26 @@ interface Purpose {
   urgent?: boolean;
 }
 
-/** Queues texts or e-mails in the context's transaction, and returns their ids in the same order. */
+function asCarried(written: string): string {
+  const { text, bytes, fits } = carrierText(written);
+  if (!fits) throw textTooLong(bytes);
+  return text;
+}
+
+/**
+ * Queues texts or e-mails in the context's transaction, and returns their ids in the same order. A text is stored as a
+ * carrier will deliver it, and one that is too long is refused.
+ */
 export async function queueMessages(ctx: Context, messages: NewMessage[], purpose: Purpose = {}): Promise<string[]> {
   if (messages.length === 0) return [];
   const { hallId, topic, urgent } = purpose;
   const createdAt = ctx.clock.now();
+  const sealedTexts = new Map<string, string>();
+  const sealOnce = (text: string) => {
+    const sealed = sealedTexts.get(text) ?? ctx.secrets.seal(asCarried(text));
+    sealedTexts.set(text, sealed);
+    return sealed;
+  };
   const rows = messages.map(({ to, text, channel = "sms", subject }) => ({
     id: randomUUID(),
     hallId,
@@ -31,7 +46,7 @@ export async function queueMessages(ctx: Context, messages: NewMessage[], purpos
     channel,
     recipient: to,
     subject,
-    sealedText: ctx.secrets.seal(text),
+    sealedText: channel === "sms" ? sealOnce(text) : ctx.secrets.seal(text),
     createdAt,
   }));
   await ctx.db.insertInto("outgoingMessages").values(rows).execute();

@@ -1,4 +1,5 @@
 import type { Context } from "../context";
+import { kannelGateway } from "./kannel";
 import { localOutbox } from "./outbox";
 import { smtpGateway } from "./smtp";
 import type { Gateways } from "./types";
@@ -6,6 +7,10 @@ import type { Gateways } from "./types";
 export type * from "./types";
 
 export function openGateways(ctx: Pick<Context, "settings" | "secrets" | "clock">): Gateways {
-  const { smtpUrl, mailFrom } = ctx.settings;
-  return { ...localOutbox(ctx), ...(smtpUrl && { email: smtpGateway(smtpUrl, mailFrom) }) };
+  const { smsUrl, smtpUrl, mailFrom } = ctx.settings;
+  return {
+    ...localOutbox(ctx),
+    ...(smsUrl && { sms: kannelGateway(smsUrl, ctx) }),
+    ...(smtpUrl && { email: smtpGateway(smtpUrl, mailFrom) }),
+  };
 }
