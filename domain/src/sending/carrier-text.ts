@@ -3,7 +3,7 @@ import { Refusal, tidyParagraphs } from "../common";
 import { LIMITS } from "../limits";
 import { initialOf } from "../recipients";
 // The two-byte characters of EUC-KR. Phones have no decoder to ask.
-import EUC_KR from "./euc-kr.json";
+import EUC_KR from "./euc-kr.json" with { type: "json" };
 
 export interface CarrierText {
   /** The text as it will arrive. */
