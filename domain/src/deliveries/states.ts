@@ -65,6 +65,12 @@ export const hasEnded = (status: OrderStatus): boolean =>
 
 export const fellThrough = (status: OrderStatus): boolean => hasEnded(status) && status !== "delivered";
 
+const USUAL_PATH: readonly OrderStatus[] = ["address_pending", "ordered", "shipped", "delivered"];
+
+/** The statuses still to come, if all goes well. */
+export const stepsAhead = (status: OrderStatus): OrderStatus[] =>
+  hasEnded(status) ? [] : USUAL_PATH.slice(USUAL_PATH.indexOf(status) + 1);
+
 export interface OrderProgress {
   status: OrderStatus;
   history: OrderStep[];

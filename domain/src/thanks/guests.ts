@@ -1,16 +1,17 @@
 import { z } from "zod";
+import { condolenceSchema } from "../condolences/condolence";
 import { faithSchema } from "../notice/faith";
 import { normalisePhone } from "../recipients/phone";
 import { funeralHomeSchema } from "../settings/installation";
 
 /** A condolence record, as far as thanking needs it. */
-export const guestRecordSchema = z.object({
-  id: z.string(),
-  kind: z.enum(["message", "inperson", "remote"]),
-  name: z.string(),
-  phone: z.string().nullable(),
-  phoneFromGuest: z.boolean(),
-  hidden: z.boolean(),
+export const guestRecordSchema = condolenceSchema.pick({
+  id: true,
+  kind: true,
+  name: true,
+  phone: true,
+  phoneFromGuest: true,
+  hidden: true,
 });
 export type GuestRecord = z.infer<typeof guestRecordSchema>;
 
@@ -71,7 +72,8 @@ export function addresseesOf<Entry extends ThanksEntry>(entries: Entry[], guests
     return { entry, record, typed, phone: normalisePhone(typed) };
   });
 
-  return [...groupBy(resolved, ({ phone, typed, record }) => phone ?? (typed || record?.id)).values()].map((same) => {
+  const people = groupBy(resolved, ({ phone, typed, record, entry }) => phone ?? (typed || record || entry));
+  return [...people.values()].map((same) => {
     const { phone, typed } = same[0]!;
     const merged = same.map(({ entry }) => entry);
     const chosen = same.flatMap(({ record }) => record ?? []);

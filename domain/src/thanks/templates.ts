@@ -2,7 +2,7 @@ import { z } from "zod";
 import type { Wording } from "../common";
 import type { Faith } from "../notice/faith";
 
-export const cardTemplateIdSchema = z.enum(["chrysanthemum", "mountains", "orchid", "lily", "lotus"]);
+export const cardTemplateIdSchema = z.enum(["chrysanthemum", "mountains", "orchid", "plum", "lily", "lotus"]);
 export type CardTemplateId = z.infer<typeof cardTemplateIdSchema>;
 
 /** Each card is a picture above the words, on a paper that continues the picture's ground. */
@@ -10,9 +10,12 @@ export const CARD_TEMPLATES: Record<CardTemplateId, { name: Wording; paper: stri
   chrysanthemum: { name: { ko: "국화", en: "Chrysanthemum" }, paper: "#F3EFE7" },
   mountains: { name: { ko: "먼 산", en: "Far hills" }, paper: "#F1F3F4" },
   orchid: { name: { ko: "난초", en: "Orchid" }, paper: "#F7F2E6" },
+  plum: { name: { ko: "매화", en: "Plum blossom" }, paper: "#EEEDF1" },
   lily: { name: { ko: "백합", en: "Lily" }, paper: "#EBEFEA" },
   lotus: { name: { ko: "연꽃", en: "Lotus" }, paper: "#F5F0EC" },
 };
+
+export const cardPicturePath = (id: CardTemplateId): string => `/pictures/card-${id}.jpg`;
 
 export const USUAL_TEMPLATE: Record<Faith, CardTemplateId> = {
   none: "chrysanthemum",

@@ -6,6 +6,7 @@ import {
   listCardTemplates,
   listGiftItems,
   notFound,
+  setGiftPicture,
   tidyLine,
   updateGiftItem,
   usualGreetings,
@@ -15,8 +16,12 @@ import type { Selectable, Updateable } from "kysely";
 import { randomUUID } from "node:crypto";
 import type { Context } from "../lib/context";
 import type { Tables } from "../lib/database";
-import { route } from "../lib/http";
+import { commitOnce, route } from "../lib/http";
+import { storeBytes } from "../lib/storage";
+import { cleanPicture, receiveUpload } from "../video";
 import { cardPictureUrl, giftPictureUrl } from "./pictures";
+
+const PICTURE_LONG_SIDE = 960;
 
 const withImage = (ctx: Context, item: Selectable<Tables["giftItems"]>) => ({
   ...item,
@@ -64,4 +69,19 @@ export const catalogueRoutes = [
   }),
 
   route(updateGiftItem, "admin", (ctx) => changeItem(ctx, ctx.params.id, ctx.body)),
+
+  route(
+    setGiftPicture,
+    "admin",
+    (ctx) =>
+      receiveUpload(ctx, {
+        async use(upload) {
+          const { jpeg } = await cleanPicture(upload, PICTURE_LONG_SIDE);
+          return commitOnce(ctx, upload.sha256, async (tx) =>
+            changeItem(tx, ctx.params.id, { pictureKey: await storeBytes(tx, jpeg, "jpg") }),
+          );
+        },
+      }),
+    { upload: true },
+  ),
 ];

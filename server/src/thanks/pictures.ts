@@ -1,4 +1,4 @@
-import { endpoint, notFound } from "@memorial/domain";
+import { cardPicturePath, endpoint, notFound, type CardTemplateId } from "@memorial/domain";
 import type { Context } from "../lib/context";
 import { fileAnswer, route } from "../lib/http";
 import { packagePath } from "../lib/package-path";
@@ -15,8 +15,8 @@ export const pictureRoute = route(getPicture, "anyone", (ctx) => {
   return fileAnswer(ctx, packagePath(`assets/pictures/${ctx.params.name}`), "public, max-age=86400");
 });
 
-export const cardPictureUrl = ({ settings }: Context, templateId: string): string =>
-  `${settings.publicUrl}/pictures/card-${templateId}.jpg`;
+export const cardPictureUrl = ({ settings }: Context, templateId: CardTemplateId): string =>
+  settings.publicUrl + cardPicturePath(templateId);
 
 export const giftPictureUrl = (ctx: Context, item: { pictureKey: string | null; drawing: string }): string =>
   fileUrl(ctx, item.pictureKey) ?? `${ctx.settings.publicUrl}/pictures/gift-${item.drawing}.jpg`;

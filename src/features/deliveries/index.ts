@@ -1,1 +1,2 @@
 export { DeliveryTrackerScreen } from "./DeliveryTrackerScreen";
+export { OrderStatusPill } from "./OrderStatusPill";

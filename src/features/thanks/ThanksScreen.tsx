@@ -1,7 +1,88 @@
+import { getThanksBasis, listGiftItems, notYetThanked } from "@memorial/domain";
+import { router, useIsFocused } from "expo-router";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Screen } from "@/components";
+import type { ScrollView } from "react-native";
+import { Card, EmptyState, QueryView, Row, Screen } from "@/components";
+import { useKept } from "@/features/recipients";
+import { useResource } from "@/services";
+import { useHall } from "@/state";
+import { batchOf, type Writing } from "./batch";
+import { CardSection } from "./CardSection";
+import { ConfirmBar } from "./ConfirmBar";
+import { ConfirmSheet } from "./ConfirmSheet";
+import { EMPTY_DRAFT, withRecords, type Draft } from "./draft";
+import { GiftSection } from "./GiftSection";
+import { useHandOver } from "./hand-over";
+import { RecipientSection } from "./RecipientSection";
 
 export function ThanksScreen() {
   const { t } = useTranslation("thanks");
-  return <Screen title={t("title")} />;
+  const { id, hall, may } = useHall();
+  const scroll = useRef<ScrollView>(null);
+  const [confirming, setConfirming] = useState(false);
+  const [draft, setDraft] = useKept<Draft>(`thanks-${id}`, EMPTY_DRAFT);
+  // Every live event makes the guest list stale, so it is read only while it is in view.
+  const reading = { offline: true, enabled: useIsFocused() };
+  const basisQuery = useResource(getThanksBasis, { params: { id } }, { ...reading, scope: [id, "hall"] });
+  const giftQuery = useResource(listGiftItems, {}, { ...reading, scope: "gifts" });
+  const [basis, gifts] = [basisQuery.data, giftQuery.data?.items];
+
+  const chosen = useHandOver((state) => (state.hallId === id ? state.chosen : undefined));
+  const settled = basisQuery.fetchStatus !== "fetching";
+  useEffect(() => {
+    if (!chosen || !basis || !settled || !reading.enabled) return;
+    const recordIds = chosen === "everyone" ? notYetThanked(basis).map((guest) => guest.id) : chosen;
+    useHandOver.setState({ chosen: undefined });
+    setDraft({ ...draft, ...withRecords(draft, recordIds) });
+    scroll.current?.scrollTo({ y: 0, animated: false });
+  }, [chosen, basis, settled, reading.enabled, draft, setDraft]);
+
+  const batch = useMemo(() => basis && gifts && batchOf(draft, basis, gifts), [draft, basis, gifts]);
+  const change = (changes: Partial<Draft>) => setDraft({ ...draft, ...changes });
+  const writing: Writing | undefined =
+    basis && batch && may("thanks.send") ? { basis, draft, batch, change } : undefined;
+  const openTracker = () => router.push(`/hall/${id}/deliveries`);
+
+  function onSent() {
+    setConfirming(false);
+    scroll.current?.scrollTo({ y: 0, animated: false });
+    openTracker();
+  }
+
+  return (
+    <Screen
+      title={t("title")}
+      scrollRef={scroll}
+      actions={[{ icon: "cube-outline", label: t("tracker.open"), onPress: openTracker }]}
+      onRefresh={() => Promise.all([basisQuery.refetch(), giftQuery.refetch()])}
+      footer={writing && <ConfirmBar {...writing} onConfirm={() => setConfirming(true)} />}
+    >
+      {hall && hall.counts.thanked > 0 && (
+        <Card rows>
+          <Row
+            title={t("tracker.thanked", { count: hall.counts.thanked })}
+            subtitle={hall.counts.gifts > 0 ? t("tracker.gifts", hall.counts) : t("tracker.hint")}
+            onPress={openTracker}
+          />
+        </Card>
+      )}
+      {may("thanks.send") ? (
+        <QueryView<unknown> query={basis ? giftQuery : basisQuery}>
+          {() =>
+            writing && (
+              <>
+                <RecipientSection {...writing} />
+                <CardSection {...writing} />
+                <GiftSection {...writing} gifts={gifts ?? []} />
+                {confirming && <ConfirmSheet {...writing} onSent={onSent} onClose={() => setConfirming(false)} />}
+              </>
+            )
+          }
+        </QueryView>
+      ) : (
+        <EmptyState icon="archive-outline" title={t("archived.title")} message={t("archived.message")} />
+      )}
+    </Screen>
+  );
 }
