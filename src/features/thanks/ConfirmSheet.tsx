@@ -11,7 +11,7 @@ import { BatchFigures } from "./GiftSection";
 
 const NAMES_SHOWN = 3;
 
-function namesOf(people: Person[]): string {
+function namesOf(people: readonly Person[]): string {
   const names = people.slice(0, NAMES_SHOWN).map(({ name, phone }) => name || formatPhone(phone));
   return names.join(", ") + (people.length > NAMES_SHOWN ? " …" : "");
 }

@@ -1,8 +1,8 @@
 import {
   addGiftItem,
   giftItemFormSchema,
-  priceSchema,
   setGiftPicture,
+  typedPriceSchema,
   updateGiftItem,
   type GiftItem,
   type GiftItemForm,
@@ -12,17 +12,10 @@ import { launchImageLibraryAsync } from "expo-image-picker";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { z } from "zod";
 import { ActionError, Button, FormTextField, Inline, Picture, Sheet, SwitchRow, useSchemaForm } from "@/components";
 import { call, refresh, upload, useTask, type PickedFile } from "@/services";
 
-const typedItemSchema = giftItemFormSchema.extend({
-  price: z
-    .string()
-    .min(1)
-    .transform((typed) => Number(typed.replace(/[\s,원₩]/g, "") || NaN))
-    .pipe(priceSchema),
-});
+const typedItemSchema = giftItemFormSchema.extend({ price: typedPriceSchema });
 
 export function GiftItemSheet({ item, onClose }: { item?: GiftItem; onClose: () => void }) {
   const { t } = useTranslation("thanks");

@@ -22,7 +22,7 @@ export function NumberSheet({ person, basis, onClose }: { person: Person; basis:
 
   return (
     <Sheet
-      title={t("number.title", person)}
+      title={t("number.title", { name: person.name })}
       description={t("number.description")}
       dirty={form.formState.isDirty}
       busy={saving.busy}

@@ -2,7 +2,7 @@ import { LIMITS, notYetThanked, type Recipient, type ThanksEntry } from "@memori
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Banner, Button, IconButton, Inline, Row, SectionHeader, StatusPill, Text } from "@/components";
+import { Banner, Button, IconButton, Inline, Row, SectionHeader, StatusPill, Text, Touchable } from "@/components";
 import { FoldedRows, RecipientPicker } from "@/features/recipients";
 import { space } from "@/theme/tokens";
 import type { Writing } from "./batch";
@@ -58,7 +58,7 @@ export function RecipientSection({ basis, draft, batch: { people }, change }: Wr
         <IconButton
           icon="close"
           variant="quiet"
-          label={t("numberless.remove", person)}
+          label={t("numberless.remove", { name: person.name })}
           onPress={() => remove([person])}
         />
       }
@@ -85,8 +85,13 @@ export function RecipientSection({ basis, draft, batch: { people }, change }: Wr
       <RecipientPicker<{ person: Person }>
         value={picked}
         limit={LIMITS.giftRecipients}
-        renderFlag={({ person }) => person && <Flags person={person} />}
-        onOpen={({ person }) => setOpen(person)}
+        renderFlag={({ person }) =>
+          person && (
+            <Touchable onPress={() => setOpen(person)}>
+              <Flags person={person} />
+            </Touchable>
+          )
+        }
         onChange={(rows) => change({ entries: [...rows.flatMap(entriesFor), ...entriesOf(people.numberless)] })}
       />
       {again.length > 0 && (

@@ -4,24 +4,24 @@ import { useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
 import { Card, EmptyState, QueryView, Row, Screen } from "@/components";
-import { useKept } from "@/features/recipients";
 import { useResource } from "@/services";
 import { useHall } from "@/state";
 import { batchOf, type Writing } from "./batch";
 import { CardSection } from "./CardSection";
 import { ConfirmBar } from "./ConfirmBar";
 import { ConfirmSheet } from "./ConfirmSheet";
-import { EMPTY_DRAFT, withRecords, type Draft } from "./draft";
+import { withRecords, type Draft } from "./draft";
 import { GiftSection } from "./GiftSection";
 import { useHandOver } from "./hand-over";
 import { RecipientSection } from "./RecipientSection";
+import { useDraft } from "./use-draft";
 
 export function ThanksScreen() {
   const { t } = useTranslation("thanks");
   const { id, hall, may } = useHall();
   const scroll = useRef<ScrollView>(null);
   const [confirming, setConfirming] = useState(false);
-  const [draft, setDraft] = useKept<Draft>(`thanks-${id}`, EMPTY_DRAFT);
+  const [draft, setDraft] = useDraft(id);
   // Every live event makes the guest list stale, so it is read only while it is in view.
   const reading = { offline: true, enabled: useIsFocused() };
   const basisQuery = useResource(getThanksBasis, { params: { id } }, { ...reading, scope: [id, "hall"] });
