@@ -54,3 +54,9 @@ jest.mock("expo-audio", () => {
   const player = { play: jest.fn(), pause: jest.fn(), replace: jest.fn() };
   return { setAudioModeAsync: jest.fn(), useAudioPlayer: () => player };
 });
+
+jest.mock("react-native-sortables", () => ({
+  Grid: ({ data, renderItem }) =>
+    require("react").Children.toArray(data.map((item, index) => renderItem({ item, index }))),
+  Handle: ({ children }) => children,
+}));
