@@ -1,4 +1,4 @@
-// Builds dist/: `npm run build`, or one part of it with `npm run build server` or `npm run build web`.
+// Builds dist/: `npm run build`, or only the named parts, as in `npm run build server`.
 import { createHash } from "node:crypto";
 import { existsSync, readFileSync } from "node:fs";
 import { mkdir, readFile, rename, rm, writeFile } from "node:fs/promises";
@@ -87,7 +87,7 @@ function digestOf(paths: string[]) {
 
 const asked = process.argv.slice(2);
 const unknown = asked.find((name) => !(name in PARTS));
-if (unknown) throw new Error(`There is no part "${unknown}". The parts are ${Object.keys(PARTS).join(" and ")}.`);
+if (unknown) throw new Error(`There is no part "${unknown}". The parts are ${Object.keys(PARTS).join(", ")}.`);
 
 for (const [name, { make, inputs }] of Object.entries(PARTS)) {
   if (asked.length > 0 && !asked.includes(name)) continue;

@@ -2,9 +2,9 @@ import { execFileSync, spawn } from "node:child_process";
 import { once } from "node:events";
 import { packagePath } from "../../src/lib/package-path";
 
-/** Brings dist/server up to date. It is also a global set-up, since child processes run from there. */
+/** Brings all of dist/ but the web app up to date. It is also a global set-up, since child processes run from there. */
 export default function buildServer() {
-  execFileSync(process.execPath, ["--import", "tsx", "scripts/build.ts", "server"], { cwd: packagePath() });
+  execFileSync(process.execPath, ["--import", "tsx", "scripts/build.ts", "server", "browser"], { cwd: packagePath() });
 }
 
 export type Settings = Record<string, string | undefined>;
