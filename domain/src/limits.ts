@@ -12,6 +12,8 @@ export const LIMITS = {
   oldestAge: 130,
   mourners: 60,
   noticeDetailDays: 30,
+  guestPostsAnHour: 6000,
+  portraitPixels: { width: 720, height: 960 },
   accounts: 5,
   accountDigits: { min: 10, max: 16 },
   noticeRecipients: 300,

@@ -38,6 +38,7 @@ export const describeAccount = ({ bank, number, holder }: AccountFields): string
   `${bankNameOf(bank)} ${number} ${holder}`;
 
 const DIGIT_RUN = /\d+(?:[ .-]+\d+)*/g;
+const LIST_MARK = /^\s*(\d[.)]|[-*•])\s/;
 const LABELS = /입금\s?계좌|계좌\s?번호|예금주명?|은행명|받는\s?분|계좌/g;
 const PUNCTUATION = /[()[\]:,/|·"'<>]|(?<=^|\s)[.-]+(?=\s|$)/g;
 
@@ -58,10 +59,13 @@ function takeBank(words: string[]): { bank?: string; rest: string[] } {
  */
 export function readAccountLine(pasted: string): Partial<AccountFields> | null {
   if (pasted.length > LONGEST_PASTE) return null;
-  const text = plain(pasted).replace(/[\t\r\n]+/g, " | ");
+  const text = plain(pasted)
+    .replace(LIST_MARK, "")
+    .replace(/[\t\r\n]+/g, " | ");
   const digitsOf = (run: string) => run.replace(/\D/g, "");
   const [run, another] = (text.match(DIGIT_RUN) ?? []).filter((each) => digitsOf(each).length >= min);
-  if (!run || another) return null;
+  // Where hyphens join some groups and a space another, that one may not belong to the number.
+  if (!run || another || (run.includes("-") && /\d\.? +\d/.test(run))) return null;
 
   const around = tidyLine(text.replace(run, " ").replace(LABELS, " ").replace(PUNCTUATION, " "));
   const { bank, rest } = takeBank(around.split(" ").filter((word) => word && word !== "은행" && word !== "님"));

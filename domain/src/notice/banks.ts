@@ -3,6 +3,8 @@ export interface Bank {
   name: string;
   /** Short, spoken and former names. */
   aliases: readonly string[];
+  /** A name that people use more than the present one. */
+  stillCalled?: string;
 }
 
 const bank = (code: string, name: string, ...aliases: string[]): Bank => ({ code, name, aliases });
@@ -22,7 +24,7 @@ export const BANKS: readonly Bank[] = [
   bank("045", "새마을금고", "새마을", "MG", "MG새마을금고"),
   bank("071", "우체국", "우체국예금"),
   bank("048", "신협", "신용협동조합"),
-  bank("031", "iM뱅크", "아이엠뱅크", "대구", "DGB", "DGB대구"),
+  { ...bank("031", "iM뱅크", "아이엠뱅크", "대구", "DGB", "DGB대구"), stillCalled: "대구은행" },
   bank("032", "부산은행", "부산", "BNK부산"),
   bank("039", "경남은행", "경남", "BNK경남"),
   bank("034", "광주은행", "광주"),

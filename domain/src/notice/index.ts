@@ -7,4 +7,6 @@ export * from "./faith";
 export * from "./merge";
 export * from "./mourner";
 export * from "./notice";
+export * from "./page-endpoints";
 export * from "./rules";
+export * from "./suggestions";

@@ -40,3 +40,26 @@ export function placeFor(mourners: Mourner[], { relation }: Pick<Mourner, "relat
   if (lastOfKind >= 0) return lastOfKind + 1;
   return mourners.map((mourner) => rankOf(mourner.relation) <= rankOf(relation)).lastIndexOf(true) + 1;
 }
+
+function swapped<Item>(items: Item[], at: number, step: 1 | -1): Item[] | null {
+  const [moving, displaced] = [items[at], items[at + step]];
+  if (!moving || !displaced) return null;
+  return items.map((item) => (item === moving ? displaced : item === displaced ? moving : item));
+}
+
+/** The ids in order once a mourner has moved a place, or null at either end. From its group's edge it takes the group. */
+export function orderAfterMove(mourners: Mourner[], id: string, step: 1 | -1): string[] | null {
+  const groups = groupMourners(mourners).map((group) => group.mourners.map((mourner) => mourner.id));
+  const own = groups.find((ids) => ids.includes(id)) ?? [];
+  const within = swapped(own, own.indexOf(id), step);
+  const moved = within ? groups.map((ids) => (ids === own ? within : ids)) : swapped(groups, groups.indexOf(own), step);
+  return moved?.flat() ?? null;
+}
+
+/** The ids in order once a mourner has been given another relation. */
+export function orderAfterRelating(mourners: Mourner[], changed: Mourner): string[] {
+  const others = mourners.filter(({ id }) => id !== changed.id);
+  const ids = others.map(({ id }) => id);
+  ids.splice(placeFor(others, changed), 0, changed.id);
+  return ids;
+}

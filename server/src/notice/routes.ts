@@ -14,6 +14,7 @@ import {
   seoulDay,
   unpublishNotice,
   updateNotice,
+  uploadPortrait,
   wholeList,
   type Notice,
   type Wording,
@@ -22,9 +23,11 @@ import type { Updateable } from "kysely";
 import type { Tables } from "../lib/database";
 import { publish } from "../lib/events";
 import { recordDeed } from "../lib/history";
-import { route, type HallContext } from "../lib/http";
+import { commitOnce, route, type HallContext } from "../lib/http";
+import { receiveUpload } from "../video";
 import { newSlug } from "./draft";
 import { editNotice, lockNotice } from "./edit";
+import { storePortrait } from "./portrait";
 import { personLabel, readNotice, readReplacedEdits } from "./read";
 
 async function noticeForCaller(ctx: HallContext): Promise<Notice> {
@@ -38,7 +41,7 @@ async function announceChange(ctx: HallContext): Promise<Notice> {
 }
 
 async function setColumns(ctx: HallContext, columns: Updateable<Tables["notices"]>, deed?: Wording): Promise<Notice> {
-  const hallId = ctx.hall.id;
+  const { hallId } = await lockNotice(ctx);
   await ctx.db
     .updateTable("notices")
     .set({ ...columns, updatedAt: ctx.clock.now() })
@@ -78,14 +81,9 @@ export const noticeRoutes = [
       : setColumns(ctx, { state: "draft" }, { ko: "부고를 내렸습니다", en: "Took the notice down" }),
   ),
 
-  route(replaceNoticeLink, "notice.edit", async (ctx) => {
-    await lockNotice(ctx);
-    return setColumns(
-      ctx,
-      { publicSlug: newSlug() },
-      { ko: "부고 링크를 바꾸었습니다", en: "Replaced the notice's link" },
-    );
-  }),
+  route(replaceNoticeLink, "notice.edit", (ctx) =>
+    setColumns(ctx, { publicSlug: newSlug() }, { ko: "부고 링크를 바꾸었습니다", en: "Replaced the notice's link" }),
+  ),
 
   route(extendNotice, "notice.edit", (ctx) =>
     setColumns(
@@ -93,6 +91,19 @@ export const noticeRoutes = [
       { extendedUntil: extendedDetailsUntil(seoulDay(ctx.clock.now())) },
       { ko: "계좌와 연락처의 표시 기간을 늘렸습니다", en: "Extended how long accounts and numbers show" },
     ),
+  ),
+
+  route(
+    uploadPortrait,
+    "notice.edit",
+    (ctx) =>
+      receiveUpload(ctx, {
+        async use(file) {
+          const portraitKey = await storePortrait(ctx, file);
+          return commitOnce(ctx, file.sha256, (tx) => setColumns(tx, { portraitKey }));
+        },
+      }),
+    { upload: true },
   ),
 
   route(removePortrait, "notice.edit", (ctx) => setColumns(ctx, { portraitKey: null })),

@@ -1,2 +1,3 @@
 export { NoticeEditorScreen } from "./NoticeEditorScreen";
 export { HistoryScreen } from "./HistoryScreen";
+export { AccountHistoryScreen } from "./accounts/AccountHistoryScreen";

@@ -1,0 +1,1 @@
+export { AccountHistoryScreen as default } from "@/features/notice";
