@@ -3,6 +3,7 @@ export { ActionError, Banner } from "./Banner";
 export { Button, IconButton, type ButtonProps, type IconButtonProps } from "./Button";
 export { Card, Well } from "./Card";
 export { Chip, Chips, Segmented } from "./Choices";
+export { Chrysanthemum } from "./Chrysanthemum";
 export { CodeCells } from "./CodeCells";
 export { confirm, ConfirmHost } from "./confirm";
 export { DateField, TimeField } from "./DateField";
@@ -19,6 +20,7 @@ export {
   showFieldErrors,
   useSchemaForm,
 } from "./form";
+export { FormSheet } from "./FormSheet";
 export { Icon, type IconName } from "./Icon";
 export { Backdrop, Column, Divider, Inline } from "./Layout";
 export { PickerField } from "./PickerField";

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { daySchema, invalidFields, line } from "../common";
+import { because, daySchema, invalidFields, line } from "../common";
 import { LIMITS } from "../limits";
 
 /** The facts that belong to the hall, whichever screen edits them. */
@@ -17,6 +17,11 @@ export const END_BEFORE_START = {
   ko: "마치는 날은 시작하는 날보다 빠를 수 없습니다.",
   en: "The end date can't be before the start date.",
 };
+
+export const checkedFactsSchema = hallFactsSchema.refine((hall) => hall.startDate <= hall.endDate, {
+  path: ["endDate"],
+  ...because(END_BEFORE_START),
+});
 
 export interface FactEdit {
   /** When the edit was made, which for a phone that was offline is before it arrived. */

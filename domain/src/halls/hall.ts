@@ -1,15 +1,14 @@
 import { z } from "zod";
-import { because, instantSchema } from "../common";
+import { instantSchema } from "../common";
 import { phoneSchema } from "../recipients";
-import { END_BEFORE_START, hallFactsSchema } from "./facts";
+import { checkedFactsSchema } from "./facts";
 import { standingSchema } from "./permissions";
 
 export const hallStatusSchema = z.enum(["active", "closed", "archived"]);
 export type HallStatus = z.infer<typeof hallStatusSchema>;
 
-export const newHallSchema = hallFactsSchema
-  .extend({ chiefMournerPhone: phoneSchema })
-  .refine((hall) => hall.startDate <= hall.endDate, { path: ["endDate"], ...because(END_BEFORE_START) });
+export const newHallSchema = checkedFactsSchema.safeExtend({ chiefMournerPhone: phoneSchema });
+export type NewHall = z.infer<typeof newHallSchema>;
 
 export const hallSchema = z.object({
   id: z.string(),

@@ -1,1 +1,1 @@
-export { SetupScreen as default } from "@/features/sign-in";
+export { SetupScreen as default } from "@/features/settings";

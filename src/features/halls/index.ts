@@ -1,5 +1,7 @@
-export { HallListScreen } from "./HallListScreen";
-export { NewHallScreen } from "./NewHallScreen";
 export { ChooseHallScreen } from "./ChooseHallScreen";
-export { HallHomeScreen } from "./HallHomeScreen";
-export { MembersScreen } from "./MembersScreen";
+export { HallDetailsScreen } from "./HallDetailsScreen";
+export { HallHistoryScreen } from "./HallHistoryScreen";
+export { HallListScreen } from "./HallListScreen";
+export { HallHomeScreen } from "./home/HallHomeScreen";
+export { MembersScreen } from "./members/MembersScreen";
+export { NewHallScreen } from "./NewHallScreen";

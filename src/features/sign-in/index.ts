@@ -1,2 +1,2 @@
+export { CodeEntry } from "./CodeEntry";
 export { SignInScreen } from "./SignInScreen";
-export { SetupScreen } from "./SetupScreen";

@@ -1,0 +1,1 @@
+export { HallHistoryScreen as default } from "@/features/halls";

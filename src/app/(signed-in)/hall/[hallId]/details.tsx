@@ -1,0 +1,1 @@
+export { HallDetailsScreen as default } from "@/features/halls";

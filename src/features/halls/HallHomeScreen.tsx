@@ -1,7 +1,0 @@
-import { useTranslation } from "react-i18next";
-import { Screen } from "@/components";
-
-export function HallHomeScreen() {
-  const { t } = useTranslation("halls");
-  return <Screen title={t("title")} />;
-}
