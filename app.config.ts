@@ -7,6 +7,8 @@ const PAPER = "#F5F2F3";
 const PHOTOS_REASON = "영정 사진과 추모 영상에 넣을 사진, 동영상을 고르기 위해 사진 보관함을 사용합니다.";
 const CONTACTS_REASON = "부고와 감사 인사를 받을 분을 고르기 위해 연락처를 사용합니다. 고르신 분의 번호만 전송됩니다.";
 
+const NETWORK_REASON = "같은 네트워크에 있는 장례식장 서버에 연결합니다.";
+
 const ifPresent = (file: string) => (existsSync(file) ? file : undefined);
 const firebaseFiles = { ios: ifPresent("./GoogleService-Info.plist"), android: ifPresent("./google-services.json") };
 const crashlytics = Object.entries(firebaseFiles).flatMap(([platform, file]) => (file ? [platform] : []));
@@ -20,17 +22,28 @@ const config: ExpoConfig = {
   backgroundColor: PAPER,
   icon: "./assets/icon/icon.png",
   locales: {
-    ko: { ios: { NSPhotoLibraryUsageDescription: PHOTOS_REASON, NSContactsUsageDescription: CONTACTS_REASON } },
+    ko: {
+      ios: {
+        NSPhotoLibraryUsageDescription: PHOTOS_REASON,
+        NSContactsUsageDescription: CONTACTS_REASON,
+        NSLocalNetworkUsageDescription: NETWORK_REASON,
+      },
+    },
     en: {
       ios: {
         CFBundleDisplayName: "Memorial Hall",
+        NSLocalNetworkUsageDescription: "Connects to the funeral home's server on this network.",
         NSPhotoLibraryUsageDescription: "Choose the portrait, and photos and videos for the memorial video.",
         NSContactsUsageDescription: "Choose who gets the notice and your thanks. Only the numbers you choose are sent.",
       },
       android: { app_name: "Memorial Hall" },
     },
   },
-  ios: { bundleIdentifier: APP_ID, googleServicesFile: firebaseFiles.ios },
+  ios: {
+    bundleIdentifier: APP_ID,
+    googleServicesFile: firebaseFiles.ios,
+    infoPlist: { NSLocalNetworkUsageDescription: NETWORK_REASON },
+  },
   android: {
     package: APP_ID,
     googleServicesFile: firebaseFiles.android,

@@ -1,5 +1,5 @@
 import { MomentField } from "./MomentField";
-import type { MomentFieldProps } from "./MomentField.types";
+import type { MomentFieldProps } from "./moment";
 
 export type DateFieldProps = Omit<MomentFieldProps, "mode">;
 

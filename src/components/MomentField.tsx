@@ -1,4 +1,4 @@
-import { formatDay, formatTime, seoulDay, seoulInstant, seoulTime } from "@memorial/domain";
+import { seoulDay, seoulInstant, seoulTime } from "@memorial/domain";
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,7 +7,7 @@ import { useLanguage } from "@/locales";
 import { color } from "@/theme/tokens";
 import { Button } from "./Button";
 import { Column, Inline } from "./Layout";
-import type { MomentFieldProps } from "./MomentField.types";
+import { describeMoment, type MomentFieldProps } from "./moment";
 import { PickerField } from "./PickerField";
 
 export function MomentField({ mode, value, onChange, min, max, ...field }: MomentFieldProps) {
@@ -15,6 +15,7 @@ export function MomentField({ mode, value, onChange, min, max, ...field }: Momen
   const language = useLanguage();
   // iOS turns its wheels in place, so the choice waits here for Done.
   const [turning, setTurning] = useState<Date | null>(null);
+  const { words, icon } = describeMoment({ mode, value }, language);
   const isDate = mode === "date";
   const picker = {
     mode,
@@ -46,12 +47,7 @@ export function MomentField({ mode, value, onChange, min, max, ...field }: Momen
 
   return (
     <Column gap="sm">
-      <PickerField
-        {...field}
-        value={value && (isDate ? formatDay : formatTime)(value, language)}
-        icon={isDate ? "calendar-outline" : "time-outline"}
-        onPress={open}
-      />
+      <PickerField {...field} value={words} icon={icon} onPress={open} />
       {turning && (
         <>
           <DateTimePicker

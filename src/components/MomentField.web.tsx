@@ -1,4 +1,3 @@
-import { formatDay, formatTime } from "@memorial/domain";
 import { useRef, useState, type CSSProperties } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -7,7 +6,7 @@ import { color, font, space, typeScale } from "@/theme/tokens";
 import { FieldFrame, fieldStyles } from "./FieldFrame";
 import { Icon } from "./Icon";
 import { Inline } from "./Layout";
-import type { MomentFieldProps } from "./MomentField.types";
+import { describeMoment, type MomentFieldProps } from "./moment";
 import { Text } from "./Text";
 
 const inputStyle: CSSProperties = {
@@ -28,7 +27,6 @@ const inputStyle: CSSProperties = {
 
 // Without a last day, a browser takes years of six digits.
 const LAST_DAY = "2199-12-31";
-const WHOLE_VALUE = { date: /^[12]\d{3}-\d\d-\d\d$/, time: /^\d\d:\d\d/ };
 
 /** Reads as on a phone, weekday and all. The browser's own input lies over it, and shows only for typing. */
 export function MomentField({ mode, value, onChange, min, max = LAST_DAY, disabled, ...frame }: MomentFieldProps) {
@@ -37,8 +35,7 @@ export function MomentField({ mode, value, onChange, min, max = LAST_DAY, disabl
   const [focused, setFocused] = useState(false);
   const [typing, setTyping] = useState(false);
   const byPointer = useRef(false);
-  const words =
-    value && WHOLE_VALUE[mode].test(value) ? (mode === "date" ? formatDay : formatTime)(value, language) : value;
+  const { words, icon } = describeMoment({ mode, value }, language);
 
   return (
     <FieldFrame {...frame}>
@@ -50,11 +47,11 @@ export function MomentField({ mode, value, onChange, min, max = LAST_DAY, disabl
           disabled && fieldStyles.locked,
         ]}
       >
-        <Inline aria-hidden grow style={[styles.words, typing && styles.covered]}>
+        <Inline aria-hidden grow gap="xs" style={[styles.words, typing && styles.covered]}>
           <Text tone={words ? "primary" : "tertiary"} style={styles.value}>
             {words || t("choose")}
           </Text>
-          <Icon name={mode === "date" ? "calendar-outline" : "time-outline"} size={20} color={color.textSecondary} />
+          {icon && <Icon name={icon} size={20} color={color.textSecondary} />}
         </Inline>
         <input
           type={mode}
@@ -84,7 +81,7 @@ export function MomentField({ mode, value, onChange, min, max = LAST_DAY, disabl
 }
 
 const styles = StyleSheet.create({
-  words: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  words: { paddingLeft: space.lg, paddingRight: space.md, paddingVertical: space.sm },
   covered: { opacity: 0 },
   value: { flex: 1 },
 });

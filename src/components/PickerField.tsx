@@ -10,7 +10,7 @@ interface PickerFieldProps extends FieldProps {
   /** What is chosen, in words. */
   value: string | null | undefined;
   placeholder?: string;
-  icon?: IconName;
+  icon?: IconName | null;
   disabled?: boolean;
   onPress: () => unknown;
 }
@@ -36,13 +36,13 @@ export function PickerField({
         <Text tone={value ? "primary" : "tertiary"} style={styles.value}>
           {value || (placeholder ?? t("choose"))}
         </Text>
-        <Icon name={icon} size={20} color={color.textSecondary} />
+        {icon && <Icon name={icon} size={20} color={color.textSecondary} />}
       </Touchable>
     </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  box: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  box: { gap: space.xs, paddingLeft: space.lg, paddingRight: space.md, paddingVertical: space.sm },
   value: { flex: 1 },
 });

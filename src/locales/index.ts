@@ -1,6 +1,7 @@
 import { languageOf, type Language } from "@memorial/domain";
-import { getLocales } from "expo-localization";
+import { getLocales, useLocales } from "expo-localization";
 import { createInstance } from "i18next";
+import { useEffect } from "react";
 import { initReactI18next, useTranslation } from "react-i18next";
 import en from "./en";
 import ko from "./ko";
@@ -25,6 +26,14 @@ void i18n.use(initReactI18next).init({
 });
 
 export const currentLanguage = (): Language => languageOf(i18n.language);
+
+/** Android changes its language without restarting the app. */
+export function useDeviceLanguage(): void {
+  const language = languageOf(useLocales()[0]?.languageTag);
+  useEffect(() => {
+    if (language !== currentLanguage()) void i18n.changeLanguage(language);
+  }, [language]);
+}
 
 /** The language to pass to the domain's formatters and wordings. */
 export const useLanguage = (): Language => languageOf(useTranslation().i18n.language);

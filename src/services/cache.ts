@@ -1,12 +1,12 @@
 import { DAY_MS, type LiveTopic } from "@memorial/domain";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { QueryClient, type InfiniteData } from "@tanstack/react-query";
+import { QueryClient, type InfiniteData, type Query } from "@tanstack/react-query";
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
   type PersistedClient,
 } from "@tanstack/react-query-persist-client";
-import type { CallError } from "./call-error";
+import { CallError } from "./call-error";
 import { largeStorage } from "./large-storage";
 
 declare module "@tanstack/react-query" {
@@ -79,6 +79,10 @@ function serialize(stored: PersistedClient): string {
   return `{"buster":"${buster}","timestamp":${timestamp},"clientState":{"mutations":[],"queries":[${queries.join()}]}}`;
 }
 
+/** On the allow-list, and not since refused by the server. */
+const isKept = ({ meta, state }: Query) =>
+  meta?.offline === true && state.data !== undefined && !(state.error instanceof CallError && !state.error.retryable);
+
 let wipeOpenCache: (() => Promise<void>) | undefined;
 
 /** Empties the cache, in memory and on the device, and stops saving it. */
@@ -107,7 +111,7 @@ export async function openCache(userId: string): Promise<void> {
   await persistQueryClientRestore({ ...options, maxAge: KEPT_FOR_MS }).catch(() => undefined);
   const stopSaving = persistQueryClientSubscribe({
     ...options,
-    dehydrateOptions: { shouldDehydrateQuery: ({ meta, state }) => meta?.offline === true && state.data !== undefined },
+    dehydrateOptions: { shouldDehydrateQuery: isKept },
   });
   wipeOpenCache = async () => {
     wiped = true;

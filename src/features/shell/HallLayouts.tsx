@@ -1,3 +1,4 @@
+import { getHall } from "@memorial/domain";
 import { Redirect, router, Stack, useLocalSearchParams } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
 import { useEffect } from "react";
@@ -23,6 +24,8 @@ function HallGone() {
 
   useEffect(() => {
     void refresh("me");
+    // The refused hall itself stays in memory while this shows, or it would be asked for again.
+    queryClient.removeQueries({ queryKey: [id], predicate: ({ queryKey }) => queryKey[2] !== getHall.path });
     return () => queryClient.removeQueries({ queryKey: [id] });
   }, [id]);
 

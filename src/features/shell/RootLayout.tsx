@@ -4,6 +4,7 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { ConfirmHost, ToastHost } from "@/components";
+import { useDeviceLanguage } from "@/locales";
 import { useFontsSettled } from "@/platform/fonts";
 import { preparePlatform } from "@/platform/start-up";
 import { queryClient } from "@/services";
@@ -17,11 +18,14 @@ startCrashReports();
 preparePlatform();
 void SplashScreen.preventAutoHideAsync();
 
+// Once for the app's life: Retry on the crash screen mounts this layout again.
+let following: Promise<unknown> | undefined;
+
 function useAccountRestored(): boolean {
   const [restored, setRestored] = useState(false);
   useEffect(() => {
-    const following = followAccount().finally(() => setRestored(true));
-    return () => void following.then((stop) => stop());
+    following ??= followAccount();
+    void following.finally(() => setRestored(true));
   }, []);
   return restored;
 }
@@ -31,6 +35,7 @@ export function RootLayout() {
   const restored = useAccountRestored();
   const ready = useFontsSettled() && restored;
 
+  useDeviceLanguage();
   useEffect(() => watchConnection(), []);
   useEffect(() => {
     if (ready) void SplashScreen.hideAsync();
