@@ -77,3 +77,17 @@ test("a change by staff shows by polling when the stream can't be had", async ({
   await expect(page.getByText("보관된 추모관입니다.")).toBeVisible();
   await expect.poll(() => refusedStreams).toBeGreaterThan(1);
 });
+
+test("a guest's message raises an alert, and a tap opens Condolences", async ({ page, server, funeral, openApp }) => {
+  const hall = `/halls/${funeral.hall.id}`;
+  await funeral.family.patch(`${hall}/notice`, { changes: { mourners: [{ name: "홍상주", relation: "아들" }] } });
+  const { body: notice } = await funeral.family.post(`${hall}/notice/publish`);
+  await Promise.all([page.waitForResponse(/\/events$/), openApp(funeral.family, `/hall/${funeral.hall.id}/members`)]);
+  await server.nobody.post(`/n/${notice.publicSlug}/condolences`, {
+    kind: "message",
+    name: "김조문",
+    body: "삼가 고인의 명복을 빕니다.",
+  });
+  await page.getByTestId("toast").getByRole("button", { name: "보기" }).click();
+  await expect(page).toHaveURL(`/app/hall/${funeral.hall.id}/condolences`);
+});

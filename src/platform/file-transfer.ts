@@ -1,7 +1,7 @@
 import { fetch } from "expo/fetch";
 import { File, Paths, UploadType } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import { fractionReceived, type Download, type Incoming, type Outgoing, type RawAnswer } from "./transfer";
+import { fractionReceived, type Download, type Incoming, type Outgoing, type RawAnswer } from "./file-transfer.types";
 
 /** Streams the file from disk, after the fields. */
 export async function sendFile({ url, headers, fields, file, signal, onProgress }: Outgoing): Promise<RawAnswer> {

@@ -1,5 +1,5 @@
 import axios from "axios";
-import { fractionReceived, type Download, type Incoming, type Outgoing, type RawAnswer } from "./transfer";
+import { fractionReceived, type Download, type Incoming, type Outgoing, type RawAnswer } from "./file-transfer.types";
 
 const TIME_TO_START_SAVING_MS = 60_000;
 

@@ -1,11 +1,12 @@
 import { DONE, doneSchema, endpoint, getHall, hallArchived, serverFault, signInNeeded } from "@memorial/domain";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { onlineManager } from "@tanstack/react-query";
+import { onlineManager, QueryObserver } from "@tanstack/react-query";
 import { z } from "zod";
 import { endSession, startSession, useSessionStore } from "@/state";
 import { aUser, cannedServer, HALL_ID } from "@/test";
 import { followAccount } from "./account";
 import { discardCache, queryClient } from "./cache";
+import { mishap } from "./call-error";
 import { onEditSaved, queueEdit, stopRetrying } from "./edit-queue";
 import { dismissEdit, unloadEdits, useEditStore } from "./edit-store";
 
@@ -119,6 +120,24 @@ describe("queued edits", () => {
     stopHearing();
     expect(server.requestsTo(addNote)[0].body).toEqual({ text: "a", ageMs: 90_000 });
     expect(saved).toHaveBeenCalledWith(DONE, expect.objectContaining({ label: "a" }));
+  });
+
+  it("stay on show after saving until their scope has been read again", async () => {
+    let reachable = true;
+    const queryFn = async () => (reachable ? "notice" : Promise.reject(mishap("unreachable")));
+    const observer = new QueryObserver(queryClient, { queryKey: [HALL_ID, "notice"], queryFn });
+    const leaveScreen = observer.subscribe(() => undefined);
+    await pass();
+    reachable = false;
+    await note("a");
+    await pass(10_000);
+    expect(listed()).toEqual(["a saved"]);
+
+    reachable = true;
+    await observer.refetch();
+    await pass();
+    expect(listed()).toEqual([]);
+    leaveScreen();
   });
 
   it("wait for the same person after a session expires, and never go under another's name", async () => {

@@ -41,12 +41,29 @@ export const queryClient = new QueryClient({
   },
 });
 
+const isRefused = (error: unknown) => error instanceof CallError && !error.retryable;
+
 /** Reads a scope again, with its hall's counts. With no scope, everything. */
 export async function refresh(scope?: Scope): Promise<void> {
   if (scope === undefined) return queryClient.invalidateQueries();
   const withCounts = typeof scope !== "string" && scope[1] !== "hall";
   const keys = withCounts ? [scope, [scope[0], "hall"]] : [keyOf(scope)];
   await Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+}
+
+/** Resolves once no screen shows the scope from before its last refresh, however long the network takes. */
+export function untilRead(scope: Scope): Promise<void> {
+  const cache = queryClient.getQueryCache();
+  const predicate = ({ state }: Query) => state.isInvalidated && !isRefused(state.error);
+  return new Promise((resolve) => {
+    const check = () => {
+      if (cache.findAll({ queryKey: keyOf(scope), type: "active", predicate }).length > 0) return;
+      stopChecking();
+      resolve();
+    };
+    const stopChecking = cache.subscribe(check);
+    check();
+  });
 }
 
 /** A list that was scrolled a long way is kept, and later read again, only as far as its first pages. */
@@ -81,7 +98,7 @@ function serialize(stored: PersistedClient): string {
 
 /** On the allow-list, and not since refused by the server. */
 const isKept = ({ meta, state }: Query) =>
-  meta?.offline === true && state.data !== undefined && !(state.error instanceof CallError && !state.error.retryable);
+  meta?.offline === true && state.data !== undefined && !isRefused(state.error);
 
 let wipeOpenCache: (() => Promise<void>) | undefined;
 

@@ -1,7 +1,7 @@
 import { LIMITS, type Endpoint, type RequestOf, type ResponseOf } from "@memorial/domain";
 import { randomUUID } from "expo-crypto";
 import { useEffect, useEffectEvent, useMemo } from "react";
-import { refresh } from "./cache";
+import { refresh, untilRead } from "./cache";
 import { callRoute, type AnyRequest } from "./call";
 import { toCallError } from "./call-error";
 import { reportError } from "./crash-reports";
@@ -56,7 +56,9 @@ async function settle(edit: Edit, answer: unknown) {
     }
   }
   await putEdit(saved);
-  void refresh(edit.scope).then(() => dismissEdit(edit.id));
+  void refresh(edit.scope)
+    .then(() => untilRead(edit.scope))
+    .then(() => dismissEdit(edit.id));
 }
 
 /** Resolves to whether the server gave a verdict. */

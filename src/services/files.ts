@@ -1,6 +1,6 @@
 import { LIMITS, MINUTE_MS, type Endpoint, type RequestOf, type ResponseOf } from "@memorial/domain";
 import { receiveFile, sendFile } from "@/platform/file-transfer";
-import type { PickedFile, RawAnswer, Transfer } from "@/platform/transfer";
+import type { PickedFile, RawAnswer, Transfer } from "@/platform/file-transfer.types";
 import { refusalOf, requestHeaders, urlOf, type AnyRequest } from "./call";
 import { mishap } from "./call-error";
 import { isOnline } from "./connection";

@@ -1,4 +1,4 @@
-export type { PickedFile } from "@/platform/transfer";
+export type { PickedFile } from "@/platform/file-transfer.types";
 export { useAction, useTask, type Action } from "./action";
 export { queryClient, refresh, type Scope } from "./cache";
 export { call } from "./call";

@@ -11,7 +11,7 @@ import { backOr, HEADERLESS, TabDock } from "./navigation";
 import { StatusBanners } from "./StatusBanners";
 import { usePush } from "./use-push";
 
-const ADMIN_ROUTES = ["halls", "halls/new", "sales"];
+const ADMIN_ROUTES = ["halls", "halls/new", "sales", "catalogue", "staff"];
 
 /** Apart from the layout, which would otherwise render again at each change of address. */
 function Push() {

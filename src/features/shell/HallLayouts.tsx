@@ -7,6 +7,7 @@ import { EmptyState, Screen, Surround, Unanswered, type DockItem } from "@/compo
 import { queryClient, refresh } from "@/services";
 import { followHall } from "@/services/live";
 import { HallIdContext, useHall, useHallId, useUser } from "@/state";
+import { KeptOffline } from "./KeptOffline";
 import { backOr, HEADERLESS, TabDock } from "./navigation";
 import { StatusBanners } from "./StatusBanners";
 
@@ -58,6 +59,7 @@ function OpenHall() {
   }
   return (
     <Surround overline={overline} banners={<StatusBanners archived={readOnly} />} onBack={backOr(`/hall/${id}`)}>
+      <KeptOffline />
       <Stack
         screenOptions={HEADERLESS}
         screenLayout={({ route, children }) =>
