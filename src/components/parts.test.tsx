@@ -1,9 +1,10 @@
 import { createHall, listHalls, newHallSchema, serverFault } from "@memorial/domain";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { Alert } from "react-native";
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Alert, Platform } from "react-native";
 import { useAction, useList } from "@/services";
 import { aHall, renderScreen, setOnline } from "@/test";
-import { ActionError, FormDateField, FormTextField, ListScreen, Row, Sheet, useSchemaForm } from ".";
+import { ActionError, DateField, FormDateField, FormTextField, ListScreen, Row, Sheet, useSchemaForm } from ".";
 
 function Halls() {
   const query = useList(listHalls, {}, { scope: "halls" });
@@ -59,6 +60,20 @@ describe("a list", () => {
     await setOnline(true);
     expect(await screen.findByText("비어 있음")).toBeOnTheScreen();
   });
+});
+
+it("picks a day in Seoul's time with the phone's own picker", async () => {
+  const onChange = jest.fn();
+  await renderScreen(<DateField label="발인" value="2020-01-07" onChange={onChange} />);
+  press("발인, 2020년 1월 7일 (화)");
+  const lateEveningInLondon = new Date("2020-01-08T23:00:00Z");
+  if (Platform.OS === "android") {
+    act(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, lateEveningInLondon));
+  } else {
+    fireEvent(screen.UNSAFE_getByType("DateTimePicker"), "valueChange", {}, lateEveningInLondon);
+    press("완료");
+  }
+  expect(onChange).toHaveBeenCalledWith("2020-01-09");
 });
 
 describe("a form in a sheet", () => {

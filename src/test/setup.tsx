@@ -10,6 +10,11 @@ jest.mock("@gorhom/bottom-sheet", () => ({ __esModule: true, ...require("@gorhom
 jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));
 jest.mock("@expo/vector-icons/Ionicons", () => "Ionicons");
 jest.mock("expo-glass-effect", () => ({ GlassView: "GlassView", isLiquidGlassAvailable: () => false }));
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "DateTimePicker",
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock("expo-image", () => ({ Image: "Image" }));
 jest.mock("expo-localization", () => ({ getLocales: () => [{ languageTag: "ko-KR" }] }));
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
