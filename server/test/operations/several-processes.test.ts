@@ -7,6 +7,7 @@ import { openServices } from "../../src/lib/services";
 import { readSettings } from "../../src/lib/settings";
 import { createClient, newPhone, peopleOn } from "../support";
 import { databasePid, killOutright, withDescendants } from "../support/processes";
+import { create, download, finished, flat, uploaded } from "../video/support";
 import { scratchForThisFile } from "./scratch";
 
 const scratch = scratchForThisFile();
@@ -56,6 +57,23 @@ test("a change through one server is heard live through the other", () => expect
 test("two workers share 300 texts, and send each once", async () => {
   const phones = await expectEachTextOnce(300);
   for (const worker of workers) expect(phones.some((phone) => worker.output().includes(phone))).toBe(true);
+});
+
+test("a video asked of one server is rendered once, and played from the other", { timeout: 300_000 }, async () => {
+  await services.pool.query(`
+    create table finishes (video_id uuid);
+    create function note_finish() returns trigger language plpgsql as 'begin insert into finishes values (new.id); return new; end';
+    create trigger note_finish after update of output_key on memorial_videos for each row execute function note_finish()`);
+  const photo = await uploaded(family, hall.id, await flat("teal").jpeg().toBuffer());
+  const { id } = (await create(family, hall.id, [photo])).body;
+  const video = await finished(familyElsewhere, id);
+  expect((await download(video.url)).length).toBeGreaterThan(10_000);
+
+  const runs = "select state, retry_count from pgboss.job where name = 'video-render'";
+  await expect
+    .poll(async () => (await services.pool.query(runs)).rows)
+    .toEqual([{ state: "completed", retry_count: 0 }]);
+  expect((await services.pool.query("select video_id from finishes")).rows).toEqual([{ video_id: id }]);
 });
 
 test.each([

@@ -12,22 +12,22 @@ import { readSettings } from "../../src/lib/settings";
 import { createClient } from "./client";
 import { startServe } from "./command";
 import { newPhone, peopleOn } from "./people";
-import { databasePid, killOutright, withDescendants } from "./processes";
+import { databasePid, killWithDescendants, withDescendants } from "./processes";
 
 const BATCH_SIZE = 20;
 const PHOTO_SIDE = 400;
 /** Each writer stays under the limits of its hall, and the kill lands at a random moment before they finish. */
 const WRITERS = [
-  { kind: "messages", table: "condolences", writers: 3, most: 15 },
-  { kind: "uploads", table: "mediaItems", writers: 2, most: 25 },
-  { kind: "batches", table: "giftBatches", writers: 2, most: 10 },
+  { kind: "messages", table: "condolences", column: "body", writers: 3, most: 15 },
+  { kind: "uploads", table: "media_items", column: "id", writers: 2, most: 25 },
+  { kind: "batches", table: "gift_batches", column: "id", writers: 2, most: 10 },
 ] as const;
 const LATEST_KILL_MS = 150;
 
 type Kind = (typeof WRITERS)[number]["kind"];
 type Acknowledged = Record<Kind, string[]>;
 
-/** A new hall with a published notice, and one way to make each kind of write in it. Each resolves to its record's id. */
+/** A new hall with a published notice, and one way to make each kind of write in it.  */
 async function openHall(url: string, services: Services) {
   const { hall, family } = await peopleOn(url, services).newHall();
   const path = `/halls/${hall.id}`;
@@ -37,8 +37,12 @@ async function openHall(url: string, services: Services) {
   const [template] = (await family.get("/card-templates")).body.items;
 
   return {
-    messages: () =>
-      createClient(url).post(`${notice}/condolences`, { kind: "message", name: "조문객", body: randomUUID() }),
+    async messages() {
+      const body = randomUUID();
+      const answer = await createClient(url).post(`${notice}/condolences`, { kind: "message", name: "조문객", body });
+      // A guest is told no id, so the words stand for one.
+      return { ...answer, body: { ...answer.body, id: body } };
+    },
     async uploads() {
       const raw = { width: PHOTO_SIDE, height: PHOTO_SIDE, channels: 3 } as const;
       const photo = await sharp(randomBytes(PHOTO_SIDE ** 2 * 3), { raw })
@@ -96,8 +100,9 @@ async function writeUntilKilled(
 }
 
 async function verify(services: Services, acknowledged: Acknowledged) {
-  for (const { kind, table } of WRITERS) {
-    const kept = new Set((await services.db.selectFrom(table).select("id").execute()).map(({ id }) => id));
+  for (const { kind, table, column } of WRITERS) {
+    const ids = sql<{ id: string }>`select ${sql.ref(column)} as id from ${sql.table(table)}`;
+    const kept = new Set((await ids.execute(services.db)).rows.map(({ id }) => id));
     assert.deepEqual(
       acknowledged[kind].filter((id) => !kept.has(id)),
       [],
@@ -135,7 +140,7 @@ export async function runDrill(rounds: number, report: (line: string) => void = 
         if (round > rounds) return acknowledged;
 
         const victims = withDescendants([server.pid, databasePid(DATA_DIR) ?? server.pid]);
-        const cutOff = await writeUntilKilled(hall, acknowledged, () => killOutright(withDescendants(victims)));
+        const cutOff = await writeUntilKilled(hall, acknowledged, () => killWithDescendants(victims));
         const totals = WRITERS.map(({ kind }) => `${acknowledged[kind].length} ${kind}`).join(", ");
         report(`Kill ${round}: ${cutOff} writes cut off. Acknowledged so far: ${totals}.`);
       } finally {

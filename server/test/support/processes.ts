@@ -26,12 +26,20 @@ export function withDescendants(pids: number[], all = livingProcesses()): number
   return [...new Set([...pids, ...(children.length > 0 ? withDescendants(children, all) : [])])];
 }
 
-export function killOutright(pids: number[]) {
+function signalAll(pids: number[], signal: NodeJS.Signals) {
   for (const pid of pids) {
     try {
-      process.kill(pid, "SIGKILL");
+      process.kill(pid, signal);
     } catch (error) {
       if ((error as NodeJS.ErrnoException).code !== "ESRCH") throw error;
     }
   }
+}
+
+export const killOutright = (pids: number[]) => signalAll(pids, "SIGKILL");
+
+/** Freezes the processes first, or they would finish their work while their children are being looked up. */
+export function killWithDescendants(pids: number[]) {
+  signalAll(pids, "SIGSTOP");
+  killOutright(withDescendants(pids));
 }
