@@ -47,11 +47,12 @@ test("Acceptance 2: Publish a notice", async ({ funeral, openApp, otherDevice })
   await expect(page).toHaveURL(/\/send$/);
 });
 
-test("Acceptance 10: Offline editing", async ({ funeral, openApp, context }) => {
+test("Acceptance 10: Offline editing", async ({ funeral, openApp, context, page }) => {
   const notice = noticeOf(funeral);
   await notice.edit({ message: "처음 쓴 글" });
-  const page = await openApp(funeral.family, `/hall/${funeral.hall.id}`);
-  await page.waitForResponse(/\/notice$/);
+  const stored = page.waitForResponse(/\/halls\/.*\/notice$/);
+  await openApp(funeral.family, `/hall/${funeral.hall.id}`);
+  await (await stored).finished();
 
   await context.setOffline(true);
   await page.getByRole("navigation").getByText("부고", { exact: true }).click();
@@ -76,6 +77,13 @@ test("a family fills in an empty notice, and previews the very page", async ({ f
 
   await pickFiles(page, "사진 고르기", await drawPhoto(testInfo.outputPath("portrait.jpg"), 2));
   await button(page, "크게").click();
+  const photo = page.getByTestId("portrait-frame").locator("img");
+  await page.getByTestId("portrait-frame").hover();
+  const { x, y, width, height } = await photo.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + 60, y + height / 2, { steps: 6 });
+  await page.mouse.up();
+  await expect.poll(async () => (await photo.boundingBox()).x).toBeGreaterThan(x + 20);
   await screenshot(page, "notice-crop");
   await button(page, "저장").click();
   await expect(button(page, "사진 바꾸기")).toBeVisible();
@@ -140,8 +148,11 @@ test("an account is saved only once it is confirmed, and its history shows", asy
   await screenshot(page, "notice-history");
 });
 
-test("a published field goes live when it is left, and whoever is overwritten is told", async (fixtures) => {
-  const { funeral, openApp, server } = fixtures;
+test("a published field goes live when it is left, and whoever is overwritten is told", async ({
+  funeral,
+  openApp,
+  server,
+}) => {
   const notice = noticeOf(funeral);
   const { publicUrl } = await notice.publish();
   const page = await openApp(funeral.family, notice.screen);

@@ -1,7 +1,8 @@
 import type { Context } from "../lib/context";
 import { randomToken } from "../lib/secrets";
 
-export const newSlug = (): string => randomToken(12);
+/** 16 letters and digits: a message app may leave a closing hyphen out of the link. */
+export const newSlug = (): string => randomToken(36).replace(/[-_]/g, "").slice(0, 16);
 
 /** Gives a new hall its empty notice. */
 export async function createDraftNotice({ db, clock }: Context, hallId: string): Promise<void> {

@@ -7,8 +7,8 @@ import { DayField } from "./schedule/MomentFields";
 
 export function DeceasedSection() {
   const { t } = useTranslation("notice");
-  const { notice, save, readOnly } = useEditor();
-  const takesTitle = notice.faith !== "none" || notice.title !== "";
+  const { notice, save, readOnly, typing } = useEditor();
+  const takesTitle = notice.faith !== "none" || typing.bind("title").value !== "";
   return (
     <>
       <EditorSection

@@ -1,9 +1,9 @@
-import { getNotice } from "@memorial/domain";
+import { getNotice, HOUR_MS } from "@memorial/domain";
 import { router } from "expo-router";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, type ScrollView } from "react-native";
-import { ActionError, Banner, Button, Inline, QueryView, Screen, StatusPill, toast } from "@/components";
+import { AccessibilityInfo, Keyboard, type ScrollView } from "react-native";
+import { ActionError, Banner, Button, Inline, QueryView, Screen, StatusPill } from "@/components";
 import { call, openLink, useOnline, useTask } from "@/services";
 import { useEditStore } from "@/services/edit-store";
 import { useHall } from "@/state";
@@ -17,7 +17,7 @@ import { MournersSection } from "./mourners/MournersSection";
 import { PublishSheet } from "./PublishSheet";
 import { ReplacedEdits } from "./ReplacedEdits";
 import { ScheduleSection } from "./schedule/ScheduleSection";
-import { saveNotice, untilSaved, useNotice } from "./use-notice";
+import { isSaved, saveNotice, untilSaved, useNotice } from "./use-notice";
 import { useTyping } from "./use-typing";
 
 export function NoticeEditorScreen() {
@@ -32,9 +32,10 @@ export function NoticeEditorScreen() {
 
   const preview = useTask(async () => {
     typing.commit();
-    await untilSaved(id);
-    // Read afresh, since a preview's link expires.
-    const { publicUrl, previewUrl } = await call(getNotice, { params: { id } });
+    // A browser may block a tab that opens after a wait, so wait only for unsaved edits or a link that has aged.
+    const isReady = online && notice && isSaved(id) && Date.now() - query.dataUpdatedAt < HOUR_MS;
+    const readAgain = () => untilSaved(id).then(() => call(getNotice, { params: { id } }));
+    const { publicUrl, previewUrl } = isReady ? notice : await readAgain();
     await openLink(publicUrl ?? previewUrl);
   });
 
@@ -57,7 +58,7 @@ export function NoticeEditorScreen() {
   function showLink() {
     setSheet(null);
     scroller.current?.scrollTo({ y: 0 });
-    toast(t("publish.done"));
+    AccessibilityInfo.announceForAccessibility(t("publish.done"));
   }
 
   // Leaving a field saves it in the middle of the press, so the main button never changes its meaning.

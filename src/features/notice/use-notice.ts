@@ -34,6 +34,8 @@ export async function saveNotice(hallId: string, changes: NoticeChanges): Promis
   await Promise.all(overwritten.map(({ id }) => dismissEdit(id)));
 }
 
+export const isSaved = (hallId: string): boolean => waitingIn(hallId).length === 0;
+
 /** Resolves once the server has every edit made so far, as a preview and publishing need. */
 export function untilSaved(hallId: string): Promise<void> {
   return new Promise((resolve, reject) => {
@@ -43,7 +45,7 @@ export function untilSaved(hallId: string): Promise<void> {
       stopWatching();
       outcome();
     };
-    const check = () => waitingIn(hallId).length === 0 && finish(resolve);
+    const check = () => isSaved(hallId) && finish(resolve);
     const patience = setTimeout(() => finish(() => reject(mishap("timedOut"))), LIMITS.requestTimeoutMs);
     const stopWatching = useEditStore.subscribe(check);
     check();

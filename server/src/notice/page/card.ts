@@ -1,4 +1,4 @@
-import { deathWordOf } from "@memorial/domain";
+import { deathWordOf, honouredName } from "@memorial/domain";
 import { createCanvas, loadImage, type SKRSContext2D } from "@napi-rs/canvas";
 import { LRUCache } from "lru-cache";
 import { readFile } from "node:fs/promises";
@@ -46,10 +46,10 @@ async function drawCard({ settings }: Context, { deceasedName, title, faith, por
   pen.fillStyle = "#211e29";
   pen.font = canvasFont("serif", 36);
   pen.fillText("訃  告", middle, 100);
-  writeName(pen, `故 ${deceasedName} ${title}`.trim(), middle, width);
+  writeName(pen, honouredName({ deceasedName, title, faith }), middle, width);
   pen.fillStyle = "#494650";
   pen.font = canvasFont("regular", 30);
-  pen.fillText(`${deathWordOf(faith)}하셨기에 삼가 알려드립니다`, middle, 294);
+  pen.fillText(`${deathWordOf(faith)}하셨음을 삼가 알려드립니다`, middle, 294);
   return canvas.encode("jpeg", QUALITY);
 }
 

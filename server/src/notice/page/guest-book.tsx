@@ -16,6 +16,15 @@ export const RECEIPTS = {
   "left-remotely": "조문하신 마음을 유가족에게 전했습니다.",
 };
 
+const LABELS = { name: "성함", relation: "관계나 소속", body: "전하실 말씀", phone: "휴대전화 번호" };
+
+/** The field at fault may be below the screen's edge, so the reason is also given on top. */
+function reasonOf({ details, wording }: Refusal): string {
+  const [name, reason = wording] = Object.entries(details.fields ?? {})[0] ?? [];
+  const label = LABELS[name as keyof typeof LABELS] as string | undefined;
+  return label ? `${label}: ${reason.ko}` : reason.ko;
+}
+
 export function Messages({ path, messages }: { path: string; messages: List<PublicMessage> }) {
   return (
     <>
@@ -43,16 +52,19 @@ export function Messages({ path, messages }: { path: string; messages: List<Publ
 function GuestForm({ notice, path, refused }: NoticeView & { refused?: RefusedForm }) {
   const typed = (name: string) => (typeof refused?.typed[name] === "string" ? refused.typed[name] : undefined);
   const errorOf = (name: string) => refused?.refusal.details.fields?.[name]?.ko;
-  const field = (name: string) => ({ name, defaultValue: typed(name), error: errorOf(name) });
+  const field = (name: keyof typeof LABELS) => ({
+    name,
+    label: LABELS[name],
+    defaultValue: typed(name),
+    error: errorOf(name),
+  });
   const tick = (name: string) => ({ type: "checkbox", name, value: "true", defaultChecked: !!typed(name) });
   const isRemote = typed("kind") === "remote";
   return (
     <form id="write" method="post" action={`${path}/condolences#write`}>
       {refused && (
         <p className="banner error" role="alert">
-          {refused.refusal.details.fields
-            ? "아직 전해지지 않았습니다. 표시된 칸을 확인해 주세요."
-            : refused.refusal.wording.ko}
+          {`아직 전해지지 않았습니다. ${reasonOf(refused.refusal)}`}
         </p>
       )}
       <fieldset disabled={!notice.publicUrl}>
@@ -64,9 +76,9 @@ function GuestForm({ notice, path, refused }: NoticeView & { refused?: RefusedFo
           <input type="radio" name="kind" value="remote" defaultChecked={isRemote} /> 찾아뵙지 못해 멀리서 조문합니다
         </label>
         <p className="note if-remote">멀리서 하신 조문은 유가족에게만 전해지며, 글은 쓰지 않으셔도 됩니다.</p>
-        <Field {...field("name")} label="성함" autoComplete="name" required />
-        <Field {...field("relation")} label="관계나 소속" hint="(선택)" />
-        <Field {...field("body")} label="전하실 말씀" hint="(1,000자까지)" rows={4} />
+        <Field {...field("name")} autoComplete="name" required />
+        <Field {...field("relation")} hint="(선택)" />
+        <Field {...field("body")} hint="(1,000자까지)" rows={4} />
         <div className="if-message">
           <label className="choice">
             <input {...tick("familyOnly")} /> 유가족에게만 보이기
@@ -75,7 +87,7 @@ function GuestForm({ notice, path, refused }: NoticeView & { refused?: RefusedFo
         </div>
         <details open={!!typed("phone")}>
           <summary>연락처 남기기 (선택)</summary>
-          <Field {...field("phone")} label="휴대전화 번호" type="tel" autoComplete="tel" />
+          <Field {...field("phone")} type="tel" autoComplete="tel" />
           <p className="note" id="consent-terms">
             {notice.funeralHome?.name ?? "장례식장"}에서 유가족의 감사 인사와 답례품을 보내 드리기 위해 성함과 휴대전화
             번호를 받습니다. 번호는 공개되지 않고, 삭제를 요청하실 때까지 조문 기록과 함께 보관합니다. 동의하지 않으셔도

@@ -79,13 +79,18 @@ export function Schedule({ notice, path, isOver }: NoticeView) {
     <Section id="schedule" title="장례 일정">
       <Facts facts={facts} />
       {notice.schedule && <p className="written">{notice.schedule}</p>}
-      {notice.departure && notice.publicUrl && !isOver && (
-        <p className="actions">
+      <p className="actions">
+        {notice.departure && notice.publicUrl && !isOver && (
           <a className="button" href={`${path}/departure.ics`}>
             발인을 달력에 추가
           </a>
-        </p>
-      )}
+        )}
+        {notice.accounts.length > 0 && (
+          <a className="button" href="#accounts">
+            계좌 보기
+          </a>
+        )}
+      </p>
     </Section>
   );
 }

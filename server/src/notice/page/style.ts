@@ -1,5 +1,6 @@
 const SCREEN = `
-header{text-align:center;padding-bottom:.6rem}
+header{text-align:center}
+header .banner{padding:.6rem 1rem}
 header h1{margin:1.1rem 0 0;font-size:1.85rem;font-weight:600}
 h1 small{font-size:1.1rem;font-weight:500}
 .mark{margin:0;padding-left:.5em;font-size:1.35rem;letter-spacing:.5em}
@@ -27,6 +28,7 @@ dd{margin:0;font-weight:500}
 .reachable a{display:inline-block;margin:-10px 0 -10px .4rem;padding:10px 0;font-weight:400;white-space:nowrap}
 .names:has(.reachable){row-gap:.5rem}
 .actions{display:flex;flex-wrap:wrap;gap:8px;padding-top:.4rem}
+.actions:empty{display:none}
 .actions>*{flex:1 1 auto;padding:.3rem .7rem;font-size:.92rem}
 .whole{-webkit-user-select:all;user-select:all}
 #accounts li{margin-bottom:11px;padding:.9rem 1rem;background:var(--fill);border-radius:20px}
@@ -39,6 +41,8 @@ video{display:block;width:100%;aspect-ratio:16/9;background:#000;border-radius:1
 fieldset{min-width:0;margin:0;padding:0;border:0}
 legend{padding:0;color:var(--soft)}
 summary{padding:.6rem 0;font-weight:600;cursor:pointer}
+form .banner{margin:0 0 1rem}
+#write{scroll-margin-top:1rem}
 form .note{margin:.2rem 0}
 details .note{margin-top:.6rem}
 .if-remote,.receipt,.qr{display:none}
@@ -61,7 +65,11 @@ html{font-size:10.5pt}
 body{background:none;line-height:1.45}
 main{position:relative;max-width:none;padding:0}
 button,.actions,#video,#guest-book,#said,#accounts .note,footer .note{display:none!important}
-.portrait{width:30mm}
+header{min-height:42mm;padding:0 34mm}
+header .banner{margin:0;padding:0;background:none}
+header h1{margin-top:.5rem;font-size:2.2rem}
+.mark:after{display:none}
+.portrait{position:absolute;top:0;left:0;width:30mm;margin:0}
 .announcement{max-width:none;margin:.5rem 0}
 .sheet{display:grid;grid-template-columns:3fr 2fr;gap:0 8mm}
 #mourners,#message,#accounts{grid-column:1/-1}
@@ -70,7 +78,7 @@ section{margin-top:.6rem;padding-top:.6rem}
 h2{margin-bottom:.3rem}
 section p{margin:.3rem 0}
 dl{row-gap:.15rem}
-#message p{white-space:normal}
+#message p{font-size:.9rem;white-space:normal}
 #accounts li{display:grid;grid-template-columns:1fr 1fr;margin:0;padding:0;background:none}
 .number{font-size:1.1rem}
 a{text-decoration:none}

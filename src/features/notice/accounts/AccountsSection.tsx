@@ -37,6 +37,7 @@ export function AccountsSection() {
         {!readOnly && (
           <Button
             grow
+            compact
             variant="secondary"
             icon="add"
             label={t("accounts.add")}
@@ -46,6 +47,7 @@ export function AccountsSection() {
         )}
         <Button
           grow
+          compact
           variant="secondary"
           icon="time-outline"
           label={t("history.open")}

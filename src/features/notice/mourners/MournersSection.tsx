@@ -52,6 +52,7 @@ export function MournersSection() {
         <Inline align="stretch">
           <Button
             grow
+            compact
             variant="secondary"
             icon="add"
             label={t("mourners.add")}
@@ -61,6 +62,7 @@ export function MournersSection() {
           {(ordering || mourners.length > 1) && (
             <Button
               grow
+              compact
               variant="secondary"
               icon={ordering ? "checkmark" : "swap-vertical"}
               label={t(ordering ? "common:done" : "mourners.reorder")}

@@ -9,7 +9,7 @@ import { PeriodField } from "./PeriodField";
 export function ScheduleSection() {
   const { t } = useTranslation("notice");
   const language = useLanguage();
-  const { notice, save, readOnly } = useEditor();
+  const { notice, save, readOnly, typing } = useEditor();
   const home = notice.funeralHome;
   return (
     <>
@@ -29,7 +29,7 @@ export function ScheduleSection() {
           onChange={(roomState) => save({ roomState })}
           disabled={readOnly}
         />
-        {notice.roomState === "named" && <NoticeTextField field="room" />}
+        {(notice.roomState === "named" || typing.invalid.includes("room")) && <NoticeTextField field="room" />}
         <PeriodField />
         <RiteField field="encoffining" />
         <RiteField field="departure" />

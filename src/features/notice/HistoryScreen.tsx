@@ -1,7 +1,0 @@
-import { useTranslation } from "react-i18next";
-import { Screen } from "@/components";
-
-export function HistoryScreen() {
-  const { t } = useTranslation("notice");
-  return <Screen title={t("title")} />;
-}
