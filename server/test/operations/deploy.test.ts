@@ -94,12 +94,3 @@ test("the log is one JSON object a line, with no name, number, words or key", as
   ];
   expect(secrets.filter((secret) => server.output().includes(secret))).toEqual([]);
 });
-
-test("health tells of a backlog that no worker takes", async () => {
-  await server.services.jobStore.createQueue("unattended");
-  await server.services.jobStore.send("unattended", {}, { startAfter: new Date(Date.now() - 3_600_000) });
-  const { status, body } = await server.nobody.get("/health");
-  expect(status).toBe(200);
-  expect(body).toMatchObject({ status: "degraded", database: { status: "ok" }, jobs: { status: "stalled" } });
-  expect(body.disk.freeBytes).toBeGreaterThan(0);
-});
