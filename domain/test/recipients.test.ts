@@ -2,6 +2,7 @@ import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import {
   formatPhone,
+  searchRecipients,
   isReachable,
   LIMITS,
   mergeRecipients,
@@ -152,4 +153,8 @@ describe("for any list", () => {
     });
     fc.assert(property, SEEDED);
   });
+});
+
+test.each(["길동", "ㅎㄱㄷ", "홍ㄱ", "2345-67"])("a search for %j finds one person", (typed) => {
+  expect(searchRecipients(BOTH, typed)).toEqual([BOTH[0]]);
 });

@@ -1,1 +1,2 @@
+export { CorrectionBanner } from "./CorrectionBanner";
 export { SendScreen } from "./SendScreen";
