@@ -33,11 +33,14 @@ interface ComposeViewProps {
 export function ComposeView({ notice, summary, recipients, onChange, onSent, children }: ComposeViewProps) {
   const { t } = useTranslation("sending");
   const { id, hall } = useHall();
-  const user = useUser();
+  const { name = null, phone: ownPhone = "" } = useUser() ?? {};
   const [sheet, setSheet] = useState<"sender" | "confirm">();
   const [chosenSender, chooseSender] = useKept<Sender | null>(`notice-sender:${id}`, null);
-  const sender = chosenSender ?? summary?.sender ?? likelySender(notice, { ...user, standing: hall.standing });
-  const text = noticeText(notice, sender, user.phone);
+  const sender =
+    chosenSender ??
+    summary?.sender ??
+    likelySender(notice, { name, phone: ownPhone, standing: hall?.standing ?? "relative" });
+  const text = noticeText(notice, sender, ownPhone);
   const told = useMemo(
     () =>
       new Map(summary?.told.flatMap(({ senderName, phones }) => phones.map((phone) => [phone, senderName] as const))),

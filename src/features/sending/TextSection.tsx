@@ -25,7 +25,7 @@ interface TextSectionProps {
 export function TextSection({ notice, sender, text, test }: TextSectionProps) {
   const { t } = useTranslation("sending");
   const { id } = useHall();
-  const phone = formatPhone(useUser().phone);
+  const phone = formatPhone(useUser()?.phone ?? "");
   const sendTest = useAction(sendTestNotice, { scope: [id, "sends"] });
   const changes = text.changes.map(({ from, to }) => `${from} → ${to || t("text.dropped")}`).join(", ");
   const needsSex = notice.sex === null && subjectOf(sender.relation, null) !== subjectOf(sender.relation, "male");
