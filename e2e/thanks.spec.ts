@@ -121,6 +121,13 @@ test("guests are thanked from their records, each in the right words", async ({ 
   await paste(page, visitor);
   await expect(page.getByTestId("recipient")).toContainText(/김영희.*답례품 보냄/);
   await screenshot(page, "thanks-again");
+
+  await button(page, "김영희 성함과 인사말 고치기").click();
+  await page.getByRole("textbox", { name: /감사장에 적을 성함/ }).fill("김 선생님");
+  await page.getByRole("radio", { name: "마음 전하신 분" }).click();
+  await button(page, "저장").click();
+  await button(page, "미리 보기").click();
+  await expect(page.getByTestId("card-preview")).toContainText("김 선생님께멀리서");
 });
 
 test("a changed price is asked about again, and a lost reply sends nothing twice", async ({ funeral, openApp }) => {

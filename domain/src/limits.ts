@@ -26,6 +26,7 @@ export const LIMITS = {
   giftRecipients: 100,
   pastedVisits: 2000,
   giftEntries: 1000,
+  thanksAHallADay: 10_000,
   greetingCharacters: 500,
   giftDescriptionCharacters: 60,
   giftReminders: 3,

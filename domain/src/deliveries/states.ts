@@ -89,9 +89,9 @@ export function advanceOrder({ status, history }: OrderProgress, event: OrderEve
   return { status: steps.at(-1) ?? status, history: [...history, ...steps.map((step) => ({ status: step, at }))] };
 }
 
-/** When an order that still has no address is cancelled. */
+/** A moment in the last whole day before an order with no address is cancelled. This day is the one that people are told. */
 export const addressDeadline = (createdAt: string | Date): Date =>
-  new Date(new Date(createdAt).getTime() + LIMITS.addressWaitDays * DAY_MS);
+  new Date(new Date(createdAt).getTime() + (LIMITS.addressWaitDays - 1) * DAY_MS);
 
 interface Reminded {
   status: OrderStatus;

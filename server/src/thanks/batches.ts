@@ -2,17 +2,21 @@ import {
   addresseesOf,
   batchSizeRefusal,
   batchTotal,
+  DAY_MS,
   formatWon,
   giftRetired,
   invalidFields,
+  LIMITS,
   startOrder,
   thanksText,
+  tooOften,
   totalChanged,
   type GiftBatch,
   type NewGiftBatch,
   type Wording,
 } from "@memorial/domain";
 import { randomUUID } from "node:crypto";
+import { spend } from "../lib/allowance";
 import type { Context } from "../lib/context";
 import { publish } from "../lib/events";
 import { recordDeed } from "../lib/history";
@@ -21,6 +25,9 @@ import { sha256 } from "../lib/secrets";
 import { readNotice } from "../notice";
 import { guestRecords } from "./basis";
 import { cardTokenOf, queueLetters } from "./letters";
+
+// The funeral home pays for every text, and a card with no gift costs the family nothing.
+const CEILING = { name: "thanks", most: LIMITS.thanksAHallADay, windowMs: DAY_MS };
 
 const UNKNOWN_GIFT = { ko: "목록에 없는 답례품입니다.", en: "There is no such gift." };
 
@@ -48,6 +55,8 @@ export async function sendBatch(ctx: HallContext, request: NewGiftBatch): Promis
   const count = recipients.length;
   const refusal = batchSizeRefusal(count);
   if (refusal) throw refusal;
+  const wait = await spend(ctx, CEILING, hallId, count);
+  if (wait !== null) throw tooOften(wait);
 
   const gift = request.itemId ? await lockGift(ctx, request.itemId) : null;
   const total = batchTotal(count, gift);

@@ -1,2 +1,1 @@
 export { DeliveryTrackerScreen } from "./DeliveryTrackerScreen";
-export { OrderStatusPill } from "./OrderStatusPill";

@@ -1,10 +1,10 @@
-import { LIMITS, notYetThanked, type Recipient, type ThanksEntry } from "@memorial/domain";
+import { formatPhone, LIMITS, notYetThanked, type Recipient, type ThanksEntry } from "@memorial/domain";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Banner, Button, IconButton, Inline, Row, SectionHeader, StatusPill, Text, Touchable } from "@/components";
 import { FoldedRows, RecipientPicker } from "@/features/recipients";
-import { space } from "@/theme/tokens";
+import { size, space } from "@/theme/tokens";
 import type { Writing } from "./batch";
 import { entriesOf, greetingKeyOf, withoutPeople, type Person } from "./draft";
 import { NumberSheet } from "./NumberSheet";
@@ -17,11 +17,14 @@ function entriesFor({ person, phone, name }: Picked): ThanksEntry[] {
   return person?.phone === phone ? person.entries : [{ phone, name }];
 }
 
-function Flags({ person }: { person: Person }) {
+function Flags({ person, onPress }: { person: Person; onPress: () => void }) {
   const { t } = useTranslation("thanks");
+  const label = t("person.edit", { who: person.name || formatPhone(person.phone) });
   return (
     <Inline wrap gap="xs" style={styles.flags}>
-      <StatusPill label={t(`attendance.${greetingKeyOf(person)}`)} />
+      <Touchable aria-label={label} onPress={onPress} style={styles.greeting}>
+        <StatusPill icon="pencil" label={t(`attendance.${greetingKeyOf(person)}`)} />
+      </Touchable>
       {person.thankedWith && <StatusPill tone="attention" label={t(`flags.${person.thankedWith}`)} />}
       {person.phoneFromGuest && <StatusPill tone="attention" label={t("flags.fromGuest")} />}
     </Inline>
@@ -85,13 +88,7 @@ export function RecipientSection({ basis, draft, batch: { people }, change }: Wr
       <RecipientPicker<{ person: Person }>
         value={picked}
         limit={LIMITS.giftRecipients}
-        renderFlag={({ person }) =>
-          person && (
-            <Touchable onPress={() => setOpen(person)}>
-              <Flags person={person} />
-            </Touchable>
-          )
-        }
+        renderFlag={({ person }) => person && <Flags person={person} onPress={() => setOpen(person)} />}
         onChange={(rows) => change({ entries: [...rows.flatMap(entriesFor), ...entriesOf(people.numberless)] })}
       />
       {again.length > 0 && (
@@ -126,5 +123,7 @@ export function RecipientSection({ basis, draft, batch: { people }, change }: Wr
 
 const styles = StyleSheet.create({
   flags: { marginTop: space.xs, maxWidth: "100%" },
+  // A thumb's height, without making the row taller.
+  greeting: { minHeight: size.touch, marginVertical: -10, justifyContent: "center" },
   note: { paddingHorizontal: space.xs },
 });

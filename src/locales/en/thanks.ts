@@ -38,6 +38,7 @@ export default {
     label: "Mobile number",
   },
   person: {
+    edit: "Change the name or greeting for {{who}}",
     name: "Name on the card",
     attendance: "Greeting to send",
     fromGuest: "A guest typed this number on the notice page. Check that you know them before you pay for a gift.",

@@ -30,6 +30,7 @@ export default {
     label: "휴대전화 번호",
   },
   person: {
+    edit: "{{who}} 성함과 인사말 고치기",
     name: "감사장에 적을 성함",
     attendance: "보낼 인사말",
     fromGuest: "부고 페이지에서 조문객이 직접 적은 번호입니다. 답례품을 보내기 전에 아는 분이 맞는지 확인해 주세요.",
