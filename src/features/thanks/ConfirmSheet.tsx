@@ -1,5 +1,6 @@
 import { createGiftBatch, formatPhone } from "@memorial/domain";
 import { randomUUID } from "expo-crypto";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { ActionError, Banner, Divider, Picture, Row, Sheet, toast } from "@/components";
@@ -26,11 +27,15 @@ export function ConfirmSheet({
   const { t } = useTranslation("thanks");
   const id = useHallId();
   const { people, gift, giftGone, body } = batch;
+  const again = people.ready.filter((one) => one.thankedWith);
+  // While a batch is in doubt, its own recipients may already look thanked.
+  const [againAtFirstTry, setAgainAtFirstTry] = useState<Person[]>();
 
   const sending = useTask(
     () => {
       const idempotencyKey = draft.idempotencyKey ?? randomUUID();
       change({ idempotencyKey });
+      setAgainAtFirstTry(againAtFirstTry ?? again);
       return call(createGiftBatch, { params: { id }, body }, { idempotencyKey });
     },
     {
@@ -44,17 +49,15 @@ export function ConfirmSheet({
       onError({ code, status }) {
         // An earlier try went through after all. Its recipients are now flagged, and the next try is a new batch.
         if (code === "idempotency_key_reused") change({ idempotencyKey: undefined });
-        if (status === 409 || status === 404) void refresh();
+        if (status !== 409 && status !== 404) return;
+        setAgainAtFirstTry(undefined);
+        void refresh();
       },
     },
   );
 
   const cautions = [
-    // While a batch is in doubt, its own recipients already look thanked.
-    {
-      key: "again",
-      who: sending.busy || sending.error?.retryable ? [] : people.ready.filter((one) => one.thankedWith),
-    },
+    { key: "again", who: againAtFirstTry ?? again },
     { key: "fromGuest", who: gift ? people.ready.filter((one) => one.phoneFromGuest) : [] },
     { key: "leftOut", who: [...people.numberless, ...people.listed.filter((one) => one.problem)] },
   ] as const;

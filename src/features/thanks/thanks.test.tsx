@@ -4,6 +4,8 @@ import { renderScreen, setOnline } from "@/test";
 import { CatalogueScreen, ThanksScreen } from ".";
 import { withRecords } from "./draft";
 
+jest.mock("expo-contacts", () => ({}));
+
 const guest = { kind: "inperson", phoneFromGuest: false, hidden: false };
 const basis = {
   deceasedName: "홍길동",
