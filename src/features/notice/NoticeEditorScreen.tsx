@@ -4,6 +4,7 @@ import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, Keyboard, type ScrollView } from "react-native";
 import { ActionError, Banner, Button, Inline, QueryView, Screen, StatusPill } from "@/components";
+import { CorrectionBanner } from "@/features/sending";
 import { call, openLink, useOnline, useTask } from "@/services";
 import { useEditStore } from "@/services/edit-store";
 import { useHall } from "@/state";
@@ -96,6 +97,7 @@ export function NoticeEditorScreen() {
         {() => (
           <EditorContext value={editor}>
             <ReplacedEdits />
+            <CorrectionBanner />
             <LinkCard />
             <DeceasedSection />
             <ScheduleSection />
