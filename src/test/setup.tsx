@@ -65,3 +65,6 @@ jest.mock("react-native-sortables", () => ({
     require("react").Children.toArray(data.map((item, index) => renderItem({ item, index }))),
   Handle: ({ children }) => children,
 }));
+
+// Its import subclasses a native class, which jest-expo has no stand-in for.
+jest.mock("expo-contacts", () => ({}));
