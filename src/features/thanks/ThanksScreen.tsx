@@ -1,4 +1,4 @@
-import { getThanksBasis, listGiftItems, notYetThanked } from "@memorial/domain";
+import { getThanksBasis, listGiftItems } from "@memorial/domain";
 import { router, useIsFocused } from "expo-router";
 import { useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -28,15 +28,13 @@ export function ThanksScreen() {
   const giftQuery = useResource(listGiftItems, {}, { ...reading, scope: "gifts" });
   const [basis, gifts] = [basisQuery.data, giftQuery.data?.items];
 
-  const chosen = useHandOver((state) => (state.hallId === id ? state.chosen : undefined));
-  const settled = basisQuery.fetchStatus !== "fetching";
+  const handedOver = useHandOver((state) => (state.hallId === id ? state.recordIds : undefined));
   useEffect(() => {
-    if (!chosen || !basis || !settled || !reading.enabled) return;
-    const recordIds = chosen === "everyone" ? notYetThanked(basis).map((guest) => guest.id) : chosen;
-    useHandOver.setState({ chosen: undefined });
-    setDraft({ ...draft, ...withRecords(draft, recordIds) });
+    if (!handedOver) return;
+    useHandOver.setState({ recordIds: undefined });
+    setDraft({ ...draft, ...withRecords(draft, handedOver) });
     scroll.current?.scrollTo({ y: 0, animated: false });
-  }, [chosen, basis, settled, reading.enabled, draft, setDraft]);
+  }, [handedOver, draft, setDraft]);
 
   const batch = useMemo(() => basis && gifts && batchOf(draft, basis, gifts), [draft, basis, gifts]);
   const change = (changes: Partial<Draft>) => setDraft({ ...draft, ...changes });

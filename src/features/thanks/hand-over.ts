@@ -2,18 +2,9 @@ import { router } from "expo-router";
 import { create } from "zustand";
 
 /** Records chosen on another screen, until Thanks & Gifts takes them into its draft. */
-export const useHandOver = create<{ hallId?: string; chosen?: string[] | "everyone" }>(() => ({}));
+export const useHandOver = create<{ hallId?: string; recordIds?: string[] }>(() => ({}));
 
-function handOver(hallId: string, chosen: string[] | "everyone") {
-  useHandOver.setState({ hallId, chosen });
+export function openThanksWith(hallId: string, records: readonly { id: string }[]): void {
+  useHandOver.setState({ hallId, recordIds: records.map((record) => record.id) });
   router.navigate(`/hall/${hallId}/thanks`);
 }
-
-export const openThanksWith = (hallId: string, records: readonly { id: string }[]): void =>
-  handOver(
-    hallId,
-    records.map((record) => record.id),
-  );
-
-/** Opens Thanks & Gifts with everyone who has not been thanked yet. */
-export const openThanksForEveryone = (hallId: string): void => handOver(hallId, "everyone");

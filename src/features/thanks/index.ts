@@ -1,3 +1,3 @@
 export { CatalogueScreen } from "./CatalogueScreen";
-export { openThanksForEveryone, openThanksWith } from "./hand-over";
+export { openThanksWith } from "./hand-over";
 export { ThanksScreen } from "./ThanksScreen";
