@@ -10,6 +10,7 @@ import {
   guestToThankSchema,
   newVisitSchema,
 } from "./condolence";
+import { keepsakeFormatSchema } from "./keepsake";
 
 const filterSchema = z.object({
   kind: z
@@ -57,7 +58,7 @@ export const markCondolencesSeen = endpoint({
   path: "/halls/:id/condolences/seen",
   summary: "Notes that the caller has seen a list up to a record",
   body: z.object({ tab: condolenceTabSchema, seq: z.int().min(0) }),
-  response: doneSchema,
+  response: condolenceSummarySchema,
 });
 
 export const addVisit = endpoint({
@@ -93,9 +94,6 @@ export const eraseGuestNumber = endpoint({
   body: z.object({ phone: phoneSchema }),
   response: doneSchema,
 });
-
-export const keepsakeFormatSchema = z.enum(["xlsx", "pdf", "zip"]);
-export type KeepsakeFormat = z.infer<typeof keepsakeFormatSchema>;
 
 export const exportKeepsake = endpoint({
   method: "GET",

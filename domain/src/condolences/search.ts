@@ -1,4 +1,5 @@
 import { normalisePhone } from "../recipients";
+import type { Condolence } from "./condolence";
 
 const INITIALS = "ㄱㄲㄴㄷㄸㄹㅁㅂㅃㅅㅆㅇㅈㅉㅊㅋㅌㅍㅎ".normalize("NFKC");
 const FIRST_SYLLABLE = 0xac00;
@@ -37,4 +38,18 @@ function termOf(typed: string): SearchTerm {
 export function searchTermsOf(search: string): SearchTerm[] {
   const phone = normalisePhone(search);
   return (phone ? [phone] : search.split(/\s+/).filter(Boolean).slice(0, MOST_TERMS)).map(termOf);
+}
+
+/** The server's search, for records that are already at hand. */
+export function searchCondolences<Found extends Condolence>(records: readonly Found[], search: string): Found[] {
+  const terms = searchTermsOf(search);
+  return records.filter(({ name, relation, body, phone }) => {
+    const text = [name, relation, body].join("\n").normalize("NFKC").toLowerCase().replaceAll(" ", "");
+    return terms.every(
+      ({ words, digits, namePattern }) =>
+        text.includes(words.toLowerCase()) ||
+        (digits && phone?.includes(digits)) ||
+        (namePattern && new RegExp(namePattern).test(name)),
+    );
+  });
 }

@@ -2,7 +2,6 @@ import {
   addVisit,
   addVisits,
   changeCondolence,
-  DONE,
   getCondolenceSummary,
   listCondolences,
   listGuestsToThank,
@@ -47,7 +46,7 @@ export const recordRoutes = [
           .doUpdateSet({ seenSeq: sql`greatest(condolence_bookmarks.seen_seq, excluded.seen_seq)` }),
       )
       .execute();
-    return DONE;
+    return summariseCondolences({ db }, hall.id, actor.userId);
   }),
 
   route(addVisit, "visits.record", async (ctx) => {

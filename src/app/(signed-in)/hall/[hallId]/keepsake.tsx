@@ -1,0 +1,1 @@
+export { KeepsakeScreen as default } from "@/features/condolences";

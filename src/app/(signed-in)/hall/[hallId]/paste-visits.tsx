@@ -1,0 +1,1 @@
+export { PasteVisitsScreen as default } from "@/features/condolences";
