@@ -1,6 +1,7 @@
 import type { Feature } from "../lib/feature";
+import { keepsakeRoute } from "./keepsake/route";
 import { recordRoutes } from "./routes";
 
 export { countPublicMessages, listPublicMessages, recordGuestCondolence } from "./public";
 
-export const condolencesFeature: Feature = { routes: recordRoutes };
+export const condolencesFeature: Feature = { routes: [...recordRoutes, keepsakeRoute] };

@@ -12,7 +12,7 @@ import {
 } from "@memorial/domain";
 import { sql, type SqlBool } from "kysely";
 import type { Context } from "../lib/context";
-import { containing } from "../lib/database";
+import { containing } from "../lib/database/like";
 
 type Reader = Pick<Context, "db">;
 
@@ -54,15 +54,17 @@ export async function pageOfCondolences(
   ctx: Reader,
   hallId: string,
   { limit, cursor, ...filter }: ListQuery & CondolenceFilter,
-  order: "asc" | "desc" = "desc",
 ): Promise<List<Condolence>> {
   const rows = await recordsMatching(ctx, hallId, filter)
-    .$if(cursor !== undefined, (query) => query.where("seq", order === "desc" ? "<" : ">", Number(cursor)))
-    .orderBy("seq", order)
+    .$if(cursor !== undefined, (query) => query.where("seq", "<", Number(cursor)))
+    .orderBy("seq", "desc")
     .limit(limit + 1)
     .execute();
   return pageOf(rows, limit);
 }
+
+export const readWholeRecord = (ctx: Reader, hallId: string): Promise<Condolence[]> =>
+  recordsMatching(ctx, hallId).orderBy("seq").execute();
 
 export const readGuests = (ctx: Reader, hallId: string, filter: CondolenceFilter): Promise<GuestToThank[]> =>
   guestsMatching(ctx, hallId, filter).orderBy("seq").execute();
