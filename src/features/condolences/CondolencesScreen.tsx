@@ -17,7 +17,7 @@ import {
   useDebounced,
   type EmptyStateProps,
 } from "@/components";
-import { startThanks } from "@/features/thanks";
+import { openThanksWith } from "@/features/thanks";
 import { call, refresh, useOnline, useTask } from "@/services";
 import { useHall } from "@/state";
 import { AddVisitSheet } from "./AddVisitSheet";
@@ -58,13 +58,20 @@ export function CondolencesScreen() {
   const canThank = may("thanks.send");
   const selection = useSelection();
   const selectAll = useTask(async () => {
-    if (!query.hasNextPage && query.data) return selection.choose(records.filter((record) => !record.unsent), true);
+    if (!query.hasNextPage && query.data)
+      return selection.choose(
+        records.filter((record) => !record.unsent),
+        true,
+      );
     const everyone = await call(listGuestsToThank, { params: { id }, query: filterOf(tab, narrowing) });
     selection.choose(everyone.items, true);
   });
 
   function sendThanks() {
-    startThanks(id, selection.asOf([...lists.message.records, ...lists.visit.records, ...records]));
+    openThanksWith(
+      id,
+      [...selection.chosen].map((chosen) => ({ id: chosen })),
+    );
     selection.clear();
   }
 
@@ -123,7 +130,12 @@ export function CondolencesScreen() {
       >
         {hall?.status !== "active" && (
           <Card rows shape="tile">
-            <Row icon="book-outline" title={t("keepsake.title")} subtitle={t("keepsake.invitation")} onPress={openKeepsake} />
+            <Row
+              icon="book-outline"
+              title={t("keepsake.title")}
+              subtitle={t("keepsake.invitation")}
+              onPress={openKeepsake}
+            />
           </Card>
         )}
         <Segmented
@@ -144,7 +156,11 @@ export function CondolencesScreen() {
         {(hasRecords || typed !== "") && <SearchField label={t("search")} value={typed} onChangeText={setTyped} />}
         {hasRecords && (
           <Inline spread wrap>
-            <Chip label={t("notYetThanked")} selected={onlyUnthanked} onPress={() => setOnlyUnthanked(!onlyUnthanked)} />
+            <Chip
+              label={t("notYetThanked")}
+              selected={onlyUnthanked}
+              onPress={() => setOnlyUnthanked(!onlyUnthanked)}
+            />
             {canThank && records.length > 0 && (
               <Button
                 compact

@@ -18,7 +18,8 @@ export function CorrectionSheet({ record, onClose }: { record: ShownRecord; onCl
     // Only what was retyped is sent, so that someone else's correction to another field stands.
     const changes = Object.fromEntries(fields.filter((field) => dirtyFields[field]).map((key) => [key, visit[key]]));
     const label = t("record.correction", { name });
-    if (isDirty) await queueEdit(changeCondolence, { params: { id }, body: changes }, { scope: scopeOf(hallId), label });
+    if (isDirty)
+      await queueEdit(changeCondolence, { params: { id }, body: changes }, { scope: scopeOf(hallId), label });
     onClose();
   });
 

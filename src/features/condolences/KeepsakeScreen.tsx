@@ -1,7 +1,19 @@
 import { exportKeepsake, keepsakeFileName, type KeepsakeFormat } from "@memorial/domain";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionError, Banner, Button, Card, Column, Icon, Inline, ProgressBar, Screen, Text, type IconName } from "@/components";
+import {
+  ActionError,
+  Banner,
+  Button,
+  Card,
+  Column,
+  Icon,
+  Inline,
+  ProgressBar,
+  Screen,
+  Text,
+  type IconName,
+} from "@/components";
 import { useLanguage } from "@/locales";
 import { addressOf, downloadAndShare, useTask } from "@/services";
 import { useHall } from "@/state";

@@ -1,4 +1,12 @@
-import { addVisits, formatPhone, LIMITS, readVisitList, Refusal, type PastedVisit, type Visitor } from "@memorial/domain";
+import {
+  addVisits,
+  formatPhone,
+  LIMITS,
+  readVisitList,
+  Refusal,
+  type PastedVisit,
+  type Visitor,
+} from "@memorial/domain";
 import { Redirect, router } from "expo-router";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";

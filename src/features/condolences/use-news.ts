@@ -1,4 +1,9 @@
-import { getCondolenceSummary, markCondolencesSeen, type CondolenceSummary, type CondolenceTab } from "@memorial/domain";
+import {
+  getCondolenceSummary,
+  markCondolencesSeen,
+  type CondolenceSummary,
+  type CondolenceTab,
+} from "@memorial/domain";
 import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
 import { call, setResource, useOnline } from "@/services";

@@ -125,8 +125,8 @@ function Outline({ contents: { notice, media, madeAt }, lists }: { contents: Kee
       <template />
       <footer className="note">
         <p>
-          {formatDay(seoulDay(madeAt))}에 받은 기록입니다. 사진이 보이지 않으면 압축을 모두 푼 뒤에 다시 열어 주세요. 같은
-          기록이 records.json에도 들어 있습니다.
+          {formatDay(seoulDay(madeAt))}에 받은 기록입니다. 사진이 보이지 않으면 압축을 모두 푼 뒤에 다시 열어 주세요.
+          같은 기록이 records.json에도 들어 있습니다.
         </p>
         {media.missing.length > 0 && <p className="error">서버에서 찾지 못한 파일: {media.missing.join(", ")}</p>}
       </footer>

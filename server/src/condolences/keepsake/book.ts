@@ -28,7 +28,10 @@ function portraitRow({ pdf }: Pages, path: string): Row {
     height,
     draw(top) {
       pdf.image(path, left, top, { fit: [width, height], align: "center", valign: "center" });
-      pdf.rect(left - mount, top - mount, width + 2 * mount, height + 2 * mount).lineWidth(0.5).stroke("#777777");
+      pdf
+        .rect(left - mount, top - mount, width + 2 * mount, height + 2 * mount)
+        .lineWidth(0.5)
+        .stroke("#777777");
     },
   };
 }
@@ -44,7 +47,10 @@ function setCover(pages: Pages, { notice, media }: KeepsakeContents) {
   ]);
   pages.turn({ numbered: false, from: (PAGE.height - heightOf(rows)) * 0.45 });
   const inset = 26;
-  pdf.rect(inset, inset, PAGE.width - 2 * inset, PAGE.height - 2 * inset).lineWidth(0.4).stroke("#b3b3b3");
+  pdf
+    .rect(inset, inset, PAGE.width - 2 * inset, PAGE.height - 2 * inset)
+    .lineWidth(0.4)
+    .stroke("#b3b3b3");
   pages.flow(rows);
 }
 

@@ -1,4 +1,11 @@
-import { groupMourners, noticeFacts, type Condolence, type KeepsakeFormat, type Language, type Notice } from "@memorial/domain";
+import {
+  groupMourners,
+  noticeFacts,
+  type Condolence,
+  type KeepsakeFormat,
+  type Language,
+  type Notice,
+} from "@memorial/domain";
 
 /** A stored file, and its name inside the ZIP. */
 export interface KeptFile {

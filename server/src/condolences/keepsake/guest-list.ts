@@ -65,14 +65,12 @@ const SHEETS: { tab: CondolenceTab; name: Wording; columns: Column[] }[] = [
 ];
 
 export function writeGuestList({ records, language }: KeepsakeContents): Readable {
-  const sheets = SHEETS.map(
-    ({ tab, name, columns }): Sheet => ({
-      name: name[language],
-      columns: columns.map((column) => ({ ...column, header: column.header[language] })),
-      rows: records
-        .filter((record) => tabOf(record.kind) === tab)
-        .map((record) => columns.map(({ cell }) => cell(record, language))),
-    }),
-  );
+  const sheets = SHEETS.map(({ tab, name, columns }): Sheet => ({
+    name: name[language],
+    columns: columns.map((column) => ({ ...column, header: column.header[language] })),
+    rows: records
+      .filter((record) => tabOf(record.kind) === tab)
+      .map((record) => columns.map(({ cell }) => cell(record, language))),
+  }));
   return streamSpreadsheet(sheets);
 }

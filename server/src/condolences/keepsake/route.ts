@@ -10,13 +10,17 @@ import { readNotice } from "../../notice";
 import { filesOf, type KeepsakeOrder } from "./contents";
 import { findMedia } from "./media";
 
-const TYPES: Record<KeepsakeFormat, string> = { xlsx: SPREADSHEET_TYPE, pdf: "application/pdf", zip: "application/zip" };
+const TYPES: Record<KeepsakeFormat, string> = {
+  xlsx: SPREADSHEET_TYPE,
+  pdf: "application/pdf",
+  zip: "application/zip",
+};
 
 // Measured on ordinary messages. They only pace the progress bar.
 const BYTES: Record<KeepsakeFormat, { base: number; aRecord: number; aByteOfText: number }> = {
   xlsx: { base: 7000, aRecord: 45, aByteOfText: 0.1 },
-  pdf: { base: 150_000, aRecord: 150, aByteOfText: 0.5 },
-  zip: { base: 4000, aRecord: 55, aByteOfText: 0.2 },
+  pdf: { base: 110_000, aRecord: 100, aByteOfText: 0.4 },
+  zip: { base: 4000, aRecord: 48, aByteOfText: 0.12 },
 };
 
 const MOST_AT_ONCE = { aHall: 3, aProcess: 8 };

@@ -1,0 +1,33 @@
+import { DONE, eraseGuestNumber } from "@memorial/domain";
+import { publish } from "../lib/events";
+import { recordDeed } from "../lib/history";
+import { route } from "../lib/http";
+import { eraseNumberFromThanks } from "../thanks";
+
+export const eraseRoute = route(eraseGuestNumber, "personalData.erase", async (ctx) => {
+  const { db, body } = ctx;
+  const hallId = ctx.hall.id;
+  await eraseNumberFromThanks(ctx, hallId, body.phone);
+  await db
+    .updateTable("condolences")
+    .set({ phone: null, phoneFromGuest: false })
+    .where("hallId", "=", hallId)
+    .where("phone", "=", body.phone)
+    .execute();
+  await db
+    .updateTable("noticeSends")
+    .set({ phone: "" })
+    .where("hallId", "=", hallId)
+    .where("phone", "=", body.phone)
+    .execute();
+
+  const texts = db.updateTable("outgoingMessages").where("hallId", "=", hallId).where("recipient", "=", body.phone);
+  await texts.where("status", "=", "queued").set({ status: "failed" }).execute();
+  await texts.set({ recipient: "", failureDetail: null }).execute();
+
+  const summary = { ko: "조문객 한 분의 연락처를 지웠습니다", en: "Erased a guest's number" };
+  await recordDeed(ctx, { hallId, userId: ctx.actor.userId, subject: "hall", summary });
+  await publish(ctx, { hallId, topic: "condolences" });
+  await publish(ctx, { hallId, topic: "sends" });
+  return DONE;
+});
