@@ -113,3 +113,9 @@ export function refusalForChanges(record: Condolence, changes: CondolenceChanges
     en: "A guest's words can't be edited or deleted. A message can be hidden.",
   });
 }
+
+/** The line in the hall's history. */
+export const hidingSummaryOf = (name: string, hidden: boolean): Wording =>
+  hidden
+    ? { ko: `${name} 님의 추모 글을 숨겼습니다`, en: `Hid the message from ${name}` }
+    : { ko: `${name} 님의 추모 글을 다시 보이게 했습니다`, en: `Showed the message from ${name} again` };

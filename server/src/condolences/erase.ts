@@ -26,7 +26,7 @@ export const eraseRoute = route(eraseGuestNumber, "personalData.erase", async (c
   await texts.set({ recipient: "", failureDetail: null }).execute();
 
   const summary = { ko: "조문객 한 분의 연락처를 지웠습니다", en: "Erased a guest's number" };
-  await recordDeed(ctx, { hallId, userId: ctx.actor.userId, subject: "hall", summary });
+  await recordDeed(ctx, { hallId, userId: ctx.actor.userId, subject: "details", summary });
   await publish(ctx, { hallId, topic: "condolences" });
   await publish(ctx, { hallId, topic: "sends" });
   return DONE;

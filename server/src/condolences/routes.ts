@@ -3,6 +3,7 @@ import {
   addVisits,
   changeCondolence,
   getCondolenceSummary,
+  hidingSummaryOf,
   listCondolences,
   listGuestsToThank,
   markCondolencesSeen,
@@ -12,6 +13,7 @@ import {
 } from "@memorial/domain";
 import { sql } from "kysely";
 import { publish } from "../lib/events";
+import { recordDeed } from "../lib/history";
 import { route, type HallContext } from "../lib/http";
 import { pageOfCondolences, readCondolence, readGuests, summariseCondolences } from "./queries";
 
@@ -71,6 +73,10 @@ export const recordRoutes = [
       .set({ ...changes, ...(hasOtherNumber && { phoneFromGuest: false }) })
       .where("id", "=", record.id)
       .execute();
+    if (changes.hidden !== undefined && changes.hidden !== record.hidden) {
+      const summary = hidingSummaryOf(record.name, changes.hidden);
+      await recordDeed(ctx, { hallId: hall.id, userId: ctx.actor.userId, subject: "hiding", summary });
+    }
     await publish(ctx, { hallId: hall.id, topic: "condolences", id: record.id });
     return readCondolence(ctx, hall.id, record.id);
   }),

@@ -41,7 +41,11 @@ async function fullHall() {
   await server.db.updateTable("notices").set({ portraitKey }).where("hallId", "=", hallId).execute();
   const storageKey = await storeBytes(server.services, files.photo, "jpg");
   const photo = { hallId, kind: "photo", order: 0, caption: "칠순 잔치", storageKey, createdAt };
-  await server.db.insertInto("mediaItems").values(photo).execute();
+  const upload = { thumbnailKey: storageKey, uploadSha256: "", fileName: "a.jpg", width: 30, height: 40 };
+  await server.db
+    .insertInto("mediaItems")
+    .values({ ...photo, ...upload })
+    .execute();
   const outputKey = await storeBytes(server.services, files.video, "mp4");
   const video = { hallId, itemIds: [], musicId: "none", state: "ready", outputKey, createdAt };
   await server.db.insertInto("memorialVideos").values(video).execute();

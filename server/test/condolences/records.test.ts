@@ -1,4 +1,4 @@
-import { guestCondolenceSchema } from "@memorial/domain";
+import { guestCondolenceSchema, searchCondolences } from "@memorial/domain";
 import { sql } from "kysely";
 import { describe, expect, test } from "vitest";
 import { listPublicMessages, recordGuestCondolence } from "../../src/condolences";
@@ -104,6 +104,10 @@ describe("a guest's words", () => {
     expect(await names({ kind: "visit" })).toEqual(["방문", "원격"]);
     await admin.patch(`/condolences/${id}`, { hidden: false });
     expect(await shown()).toHaveLength(1);
+    const deeds = server.db.selectFrom("hallHistory").where("hallId", "=", hall.id).where("subject", "=", "hiding");
+    expect(await deeds.select("userId").orderBy("seq").execute()).toEqual(
+      [family, admin].map(({ user }) => ({ userId: user.id })),
+    );
   });
 
   test("reach the hall live, and no other hall's people", async () => {
@@ -123,6 +127,8 @@ describe("search", async () => {
   await posted({ name: "김철수".normalize("NFD"), relation: "고교 동창", body: "늘 따뜻하셨습니다. Rest in Peace" });
   await posted({ name: "金영희", body: "100% 진심으로" });
   await admin.post(path, { name: "박 민준", phone: "010-1234-5678" });
+  const { items } = (await admin.get(path)).body;
+  const namesOnDevice = (q) => searchCondolences(items, q).map((item) => item.name);
 
   test.each([
     ["철수", "김철수"],
@@ -138,11 +144,11 @@ describe("search", async () => {
     ["010-1234", "박 민준"],
     ["+82 10 1234 5678", "박 민준"],
   ])("%s finds %s", async (q, name) => {
-    expect(await names({ q })).toEqual([name]);
+    expect([await names({ q }), namesOnDevice(q)]).toEqual([[name], [name]]);
   });
 
   test.each(["_", "\\", "(ㄱ", "' or 1=1 --", "철수 민준"])("%s finds nothing", async (q) => {
-    expect(await names({ q })).toEqual([]);
+    expect([await names({ q }), namesOnDevice(q)]).toEqual([[], []]);
   });
 });
 

@@ -64,7 +64,8 @@ function setNotice(pages: Pages, notice: Notice) {
   const { text, rule, flow } = pages;
   openChapter(pages, "訃告");
   flow([...text(announcementOf(notice).replace("께서 ", "께서\n"), STYLES.opening), gap(20)]);
-  for (const { label, value } of noticeLinesOf(notice)) {
+  for (const { label, value, opensGroup } of noticeLinesOf(notice)) {
+    if (opensGroup) flow([gap(12)]);
     const labels = text(label, { ...STYLES.body, face: "regular", size: 9, color: GREY, measure: LABEL_WIDTH - 8 });
     flow([...abreast(labels, text(value, { ...STYLES.body, indent: LABEL_WIDTH })), gap(2)]);
   }

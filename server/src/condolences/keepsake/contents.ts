@@ -50,8 +50,9 @@ export const filesOf = ({ portrait, video, album }: KeptMedia): KeptFile[] =>
   [portrait, video, ...album].filter((file) => file !== undefined);
 
 /** The notice's labelled lines that are worth keeping: what is known, and the mourners. */
-export function noticeLinesOf(notice: Notice): { label: string; value: string }[] {
-  const family = groupMourners(notice.mourners).map(({ relation, mourners }) => ({
+export function noticeLinesOf(notice: Notice): { label: string; value: string; opensGroup?: boolean }[] {
+  const family = groupMourners(notice.mourners).map(({ relation, mourners }, index) => ({
+    opensGroup: index === 0,
     label: relation || "상주",
     value: mourners.map(({ name }) => name).join(", "),
   }));
