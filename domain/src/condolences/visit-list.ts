@@ -63,7 +63,7 @@ export function readVisitList(pasted: string, known: readonly Visitor[] = []): P
     const row = readRow(cells);
     if (row.problems) return row;
     const duplicateOf = index.likelyDuplicateOf(row.visit);
-    index.add(row.visit);
+    if (!duplicateOf) index.add(row.visit);
     return { ...row, ...(duplicateOf && { duplicateOf }) };
   });
 }
