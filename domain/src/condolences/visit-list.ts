@@ -59,7 +59,7 @@ function readRow({ name, phones, relation, note }: PastedRow): PastedVisit {
 /** Reads a pasted guest book, and compares each row with the known visitors and the rows above it. */
 export function readVisitList(pasted: string, known: readonly Visitor[] = []): PastedVisit[] {
   const index = visitorIndex(known);
-  return readPastedTable(pasted).map((cells) => {
+  return readPastedTable(pasted.normalize("NFC")).map((cells) => {
     const row = readRow(cells);
     if (row.problems) return row;
     const duplicateOf = index.likelyDuplicateOf(row.visit);

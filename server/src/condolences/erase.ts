@@ -2,11 +2,13 @@ import { DONE, eraseGuestNumber } from "@memorial/domain";
 import { publish } from "../lib/events";
 import { recordDeed } from "../lib/history";
 import { route } from "../lib/http";
+import { eraseNumberFromSends } from "../sending";
 import { eraseNumberFromThanks } from "../thanks";
 
 export const eraseRoute = route(eraseGuestNumber, "personalData.erase", async (ctx) => {
   const { db, body } = ctx;
   const hallId = ctx.hall.id;
+  await eraseNumberFromSends(ctx, hallId, body.phone);
   await eraseNumberFromThanks(ctx, hallId, body.phone);
   await db
     .updateTable("condolences")
@@ -14,13 +16,8 @@ export const eraseRoute = route(eraseGuestNumber, "personalData.erase", async (c
     .where("hallId", "=", hallId)
     .where("phone", "=", body.phone)
     .execute();
-  await db
-    .updateTable("noticeSends")
-    .set({ phone: "" })
-    .where("hallId", "=", hallId)
-    .where("phone", "=", body.phone)
-    .execute();
 
+  // Any other text to the number, such as an invitation.
   const texts = db.updateTable("outgoingMessages").where("hallId", "=", hallId).where("recipient", "=", body.phone);
   await texts.where("status", "=", "queued").set({ status: "failed" }).execute();
   await texts.set({ recipient: "", failureDetail: null }).execute();
@@ -28,6 +25,5 @@ export const eraseRoute = route(eraseGuestNumber, "personalData.erase", async (c
   const summary = { ko: "조문객 한 분의 연락처를 지웠습니다", en: "Erased a guest's number" };
   await recordDeed(ctx, { hallId, userId: ctx.actor.userId, subject: "details", summary });
   await publish(ctx, { hallId, topic: "condolences" });
-  await publish(ctx, { hallId, topic: "sends" });
   return DONE;
 });

@@ -1,4 +1,5 @@
 import { getNotice } from "@memorial/domain";
+import { useCondolencesKeptOffline } from "@/features/condolences";
 import { useResource } from "@/services";
 import { useHallId } from "@/state";
 
@@ -6,5 +7,6 @@ import { useHallId } from "@/state";
 export function KeptOffline() {
   const id = useHallId();
   useResource(getNotice, { params: { id } }, { scope: [id, "notice"], offline: true });
+  useCondolencesKeptOffline();
   return null;
 }
