@@ -1,6 +1,5 @@
 // Turns one HEIC into a JPEG. A 200 MP file takes seconds and gigabytes, so it gets a process of its own.
 import { readFile } from "node:fs/promises";
-import { setPriority, constants } from "node:os";
 import decode from "heic-decode";
 import sharp from "sharp";
 
@@ -25,7 +24,6 @@ function withProfile(jpeg: Buffer, profile: Buffer | undefined): Buffer {
   return Buffer.concat([jpeg.subarray(0, 2), header, profile, jpeg.subarray(2)]);
 }
 
-setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
 const [path = "", longSide] = process.argv.slice(2);
 const heic = await readFile(path);
 const { width, height, data } = await decode({ buffer: heic });

@@ -12,7 +12,7 @@ import type { PieceReply, PieceRequest } from "./workers";
 
 const POSTER_QUALITY = 88;
 // Requests get the processor first. ffmpeg inherits this.
-const COURTESY = 5;
+const COURTESY = 3;
 const LOWEST_PRIORITY = 19;
 
 setPriority(Math.min(LOWEST_PRIORITY, getPriority() + COURTESY));
