@@ -1,4 +1,5 @@
 import { DEFAULT_MUSIC_ID } from "@memorial/domain";
+import { setTimeout as sleep } from "node:timers/promises";
 import { transact } from "../lib/context";
 import { publish } from "../lib/events";
 import type { Queue } from "../lib/jobs";
@@ -6,12 +7,13 @@ import { storedPath } from "../lib/storage";
 import { planOf, readNoticeFacts, snapshotOf } from "./contents";
 import { mediaOfHall } from "./media";
 import { renderVideo } from "./render-video";
-import { planPlayable } from "./render/plan";
+import { planPlayable, type Piece } from "./render/plan";
 import { URGENCY } from "./render/scheduler";
 import { studioOf } from "./render/studio";
 
 // A job mostly waits for its pieces. The studio, not the queue, limits the work.
 const JOBS_AT_ONCE = 32;
+const PAUSE_MS = 1000;
 
 export const renderQueue: Queue<{ videoId: string }> = {
   name: "video-render",
@@ -41,10 +43,11 @@ export const prepareQueue: Queue<{ hallId: string }> = {
       const { musicId = DEFAULT_MUSIC_ID } = (await videos.select("musicId").limit(1).executeTakeFirst()) ?? {};
       const { opening } = await readNoticeFacts(ctx, hallId);
       const { segments, sound, poster } = planOf(ctx, { opening, items, musicId });
-      // What no later upload or move can spoil comes first.
-      const pieces = [...segments.toSorted((a, b) => Number(!!a.next) - Number(!!b.next)), poster, sound];
       const wish = { hallId, urgency: URGENCY.expected, signal: preparation.signal };
-      await studioOf(ctx, attempt.signal).withPieces(pieces, wish, () => Promise.resolve());
+      const make = (pieces: Piece[]) => studioOf(ctx, attempt.signal).withPieces(pieces, wish, () => Promise.resolve());
+      // The next upload or move would spoil cross-fades and sound, so they wait for a pause.
+      await Promise.all([make(segments.filter(({ next }) => !next)), sleep(PAUSE_MS, null, { signal: wish.signal })]);
+      await make([sound, ...segments, poster]);
     } catch (error) {
       const wasSuperseded = preparations.get(hallId) !== preparation;
       if (!wasSuperseded) throw error;

@@ -8,7 +8,8 @@ export async function joinPieces(segments: { path: string; frames: number }[], s
   );
   await ffmpeg(
     [
-      ...options("-f concat -safe 0 -auto_convert 0 -protocol_whitelist file,pipe -i pipe:0"),
+      // With no decoder allowed, ffmpeg doesn't decode a frame of every segment just to look at it.
+      ...options("-codec_whitelist none -f concat -safe 0 -auto_convert 0 -protocol_whitelist file,pipe -i pipe:0"),
       ...["-i", sound, ...options("-map 0:v -map 1:a -c copy -map_metadata -1 -movflags +faststart -f mp4"), output],
     ],
     list.join(""),

@@ -21,8 +21,8 @@ export interface Workshop {
   /** How many pieces may be in the making at once. */
   slots: number;
   has(name: string): Promise<boolean>;
-  /** `crowded` is false when the piece may spread over cores that would otherwise be idle. */
-  make(piece: Piece, crowded: boolean): Promise<void>;
+  /** `idleSlots` have nothing else to do just now, so the piece may spread over them. */
+  make(piece: Piece, idleSlots: number): Promise<void>;
 }
 
 const totalCost = (pieces: Map<string, Piece>) => [...pieces.values()].reduce((sum, piece) => sum + costOf(piece), 0);
@@ -81,15 +81,19 @@ export class Scheduler {
         waiting.filter(({ order }) => order.urgency === next.order.urgency).map(({ name }) => name),
       );
       this.running.set(next.name, next.order.hallId);
-      void this.run(next.name, next.piece, rivals.size > this.workshop.slots);
+      void this.run(
+        next.name,
+        next.piece,
+        rivals.size > this.workshop.slots ? 0 : this.workshop.slots - this.running.size,
+      );
     }
   }
 
-  private async run(name: string, piece: Piece, crowded: boolean): Promise<void> {
+  private async run(name: string, piece: Piece, idleSlots: number): Promise<void> {
     let failure: unknown;
     try {
       // Another process may have made it since the order came.
-      if (!(await this.workshop.has(name))) await this.workshop.make(piece, crowded);
+      if (!(await this.workshop.has(name))) await this.workshop.make(piece, idleSlots);
     } catch (error) {
       failure = error;
     }

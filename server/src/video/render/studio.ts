@@ -25,14 +25,16 @@ export class Studio {
   constructor(folder: string, closing: AbortSignal) {
     const cores = availableParallelism();
     const slots = Math.min(cores, MOST_SLOTS);
-    const threadsFor = (crowded: boolean) => Math.min(MOST_THREADS, crowded ? Math.ceil(cores / slots) : cores);
+    // A cross-fade is too short to gain from threads, and each costs memory.
+    const threadsFor = (piece: Piece, idleSlots: number) =>
+      Math.min(MOST_THREADS, Math.ceil(cores / slots) + (piece.type === "segment" && !piece.next ? idleSlots : 0));
     const workers = new Workers(folder);
     closing.addEventListener("abort", () => workers.stop());
     this.cache = new PieceCache(folder);
     this.scheduler = new Scheduler({
       slots,
       has: (name) => this.cache.has(name),
-      make: (piece, crowded) => workers.make({ piece, threads: threadsFor(crowded) }),
+      make: (piece, idleSlots) => workers.make({ piece, threads: threadsFor(piece, idleSlots) }),
     });
   }
 
