@@ -1,0 +1,99 @@
+import { musicIdSchema } from "@memorial/domain";
+import { mkdtempSync, readdirSync, readFileSync, rmSync, utimesSync } from "node:fs";
+import { writeFile } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { expect, onTestFinished, test } from "vitest";
+import { packagePath } from "../../src/lib/package-path";
+import { musicOf } from "../../src/video/music";
+import { PieceCache } from "../../src/video/render/cache";
+import { FRAME, PLATE } from "../../src/video/render/format";
+import { Picture } from "../../src/video/render/kernel";
+import { cacheNameOf, planFilm } from "../../src/video/render/plan";
+import { Scheduler, URGENCY } from "../../src/video/render/scheduler";
+import { encodeSound } from "../../src/video/render/sound";
+import { levelOf, run, samplesOf, saved } from "./support";
+
+const CARD = { name: "홍길동", years: "", portrait: null };
+const photos = (names) => [...names].map((file) => ({ file, caption: null, clip: null }));
+const segmentsOf = (items) => planFilm(CARD, items, musicOf("arirang")).segments;
+
+test("the committed kernel is what its source compiles to", async () => {
+  const built = await saved("", "wasm");
+  const config = packagePath("assets/kernel/asconfig.json");
+  await run(packagePath("node_modules/.bin/asc"), ["--config", config, "--outFile", built]);
+  expect(readFileSync(built).equals(readFileSync(packagePath("assets/kernel/frames.wasm")))).toBe(true);
+});
+
+test("the kernel places a line to a fiftieth of a pixel", () => {
+  const [plate, frame] = [new Picture(PLATE), new Picture(FRAME)];
+  for (let y = 0; y < PLATE.height; y++) plate.bytes.set([60, 160, 220, 160, 60], y * PLATE.width + 998);
+  for (let left = 0; left < 1; left += 0.07) {
+    frame.showWindow(plate, { left, top: 0.3, width: 2000 });
+    const row = [...frame.bytes.subarray(500 * FRAME.width, 501 * FRAME.width)];
+    const centre = row.reduce((sum, value, x) => sum + value * (x + 0.5), 0) / row.reduce((a, b) => a + b);
+    expect(Math.abs(centre - (1000.5 - left) * 0.96)).toBeLessThan(0.02);
+  }
+});
+
+test("an edit encodes seconds again, not the film", () => {
+  const clip = { file: "clip", caption: null, clip: { seconds: 60, sound: null } };
+  const [a, b, c] = photos("abc");
+  const before = new Set(segmentsOf([a, b, c, clip]).map(cacheNameOf));
+  const newSeconds = (items) =>
+    segmentsOf(items).reduce((sum, segment) => sum + (before.has(cacheNameOf(segment)) ? 0 : segment.frames / 30), 0);
+  expect(newSeconds([a, { ...b, caption: "봄" }, c, clip])).toBe(5);
+  expect(newSeconds([a, b, c, { ...clip, caption: "봄" }])).toBe(6);
+  expect(newSeconds([b, c, a, clip])).toBe(3);
+});
+
+test("another hall's small film doesn't wait for a large one, and a shared piece is made once", async () => {
+  const done = [];
+  const make = async (piece) => void done.push(cacheNameOf(piece));
+  const scheduler = new Scheduler({ slots: 2, has: async (name) => done.includes(name), make });
+  const order = (hallId, names) =>
+    scheduler
+      .provide(segmentsOf(photos(names)), { hallId, urgency: URGENCY.awaited, signal: new AbortController().signal })
+      .then(() => done.length);
+  const [large, small] = await Promise.all([order("large", "abcdefghijklmnopqrstuvwxy"), order("small", "z")]);
+  expect(small).toBeLessThan(large / 2);
+  expect(new Set(done).size).toBe(done.length);
+});
+
+test("the cache drops what was used longest ago, but nothing that is needed", async () => {
+  const cache = new PieceCache(mkdtempSync(join(tmpdir(), "pieces-")));
+  onTestFinished(() => rmSync(cache.folder, { recursive: true }));
+  for (const [age, name] of [..."abcd"].entries()) {
+    await cache.write(name, (path) => writeFile(path, "0123456789"));
+    utimesSync(cache.pathOf(name), age, age);
+  }
+  await cache.has("b");
+  await cache.trim(20, () => new Set("a"));
+  expect(readdirSync(cache.folder).sort()).toEqual(["a", "b"]);
+});
+
+test.each(musicIdSchema.options)("%s is at -20 LUFS and repeats where its loop says", async (id) => {
+  const { file, loop } = musicOf(id);
+  const { stderr } = await run("ffmpeg", ["-i", file, "-af", "ebur128=framelog=verbose", "-f", "null", "-"]);
+  expect(Number(/I:\s+(\S+) LUFS/.exec(String(stderr))[1])).toBeCloseTo(-20, 0);
+  const samples = await samplesOf(file);
+  const before = samples.slice(loop.start - 24_000, loop.start);
+  const difference = before.map((sample, index) => sample - samples[loop.start - 24_000 + loop.length + index]);
+  expect(levelOf(difference, 0, 0.5)).toBeLessThan(levelOf(before, 0, 0.5) - 18);
+});
+
+test("a long film's music runs through the loop without a gap or a shift", async () => {
+  const music = musicOf("spring-remembered");
+  const path = await saved("", "m4a");
+  await encodeSound({ type: "sound", frames: 190 * 30, music, voices: [] }, path);
+  const samples = await samplesOf(path);
+  const around = (pass) => samples.slice(music.loop.start + pass * music.loop.length - 24_000).slice(0, 48_000);
+  const [first, third] = [around(0), around(2)];
+  expect(
+    levelOf(
+      third.map((sample, index) => sample - first[index]),
+      0,
+      1,
+    ),
+  ).toBeLessThan(levelOf(first, 0, 1) - 15);
+});
