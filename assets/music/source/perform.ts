@@ -2,7 +2,7 @@ import tone from "@tonejs/midi";
 import { CHORDS, type Score, type Section } from "./scores";
 
 const SLOW_STRINGS = 49;
-const VELOCITY = { melody: 62, bass: 46, inner: 38, strings: 40 };
+const VELOCITY = { melody: 62, bass: 50, inner: 43, strings: 40 };
 const PHRASE_BARS = 4;
 // A player leans into the middle of a phrase and takes time at its end.
 const PHRASE_SWELL = [-1, 2, 3, -2];
@@ -84,7 +84,7 @@ export function perform(score: Score): { midi: Uint8Array; seconds: number } {
     const track = midi.addTrack();
     track.channel = channel;
     track.instrument.number = program;
-    return track.addCC({ number: 91, value: 0.75, time: 0 }).addCC({ number: 7, value: channel ? 0.6 : 0.9, time: 0 });
+    return track.addCC({ number: 91, value: 0.75, time: 0 }).addCC({ number: 7, value: channel ? 0.42 : 0.9, time: 0 });
   });
   notes.forEach((note, index) => {
     // Small and repeatable, like an even hand.

@@ -37,6 +37,8 @@ async function noticeForCaller(ctx: HallContext): Promise<Notice> {
 
 async function announceChange(ctx: HallContext): Promise<Notice> {
   await publish(ctx, { hallId: ctx.hall.id, topic: "notice" });
+  // The notice decides which video is set, and whether an opening card is outdated.
+  await publish(ctx, { hallId: ctx.hall.id, topic: "video" });
   return noticeForCaller(ctx);
 }
 

@@ -6,7 +6,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { promisify } from "node:util";
 import sharp from "sharp";
-import { afterAll, expect } from "vitest";
+import { afterAll, expect, vi } from "vitest";
 import { options } from "../../src/video/ffmpeg";
 
 const folder = mkdtempSync(join(tmpdir(), "video-test-"));
@@ -53,7 +53,7 @@ export const SLOW = { timeout: 240_000, interval: 200 };
 /** The video once it is ready or has failed. */
 export async function finished(client, id) {
   const read = async () => (await client.get(`/videos/${id}`, { "accept-language": "en" })).body;
-  await expect.poll(async () => (await read()).state, SLOW).toMatch(/ready|failed/);
+  await vi.waitUntil(async () => /ready|failed/.test((await read()).state), SLOW);
   return read();
 }
 
