@@ -50,18 +50,18 @@ export function RecipientPicker<Extra = object>(props: RecipientPickerProps<Extr
   const searchable = valid.length > ROWS_AT_FIRST;
   const found = searchRecipients(valid, searchable ? search : "");
 
-  function commit(entries: Entry<Extra>[]) {
-    const merged = mergeRecipients(entries);
+  /** The newest come first, where the person is looking. A duplicate leaves the listed entry's name alone. */
+  function commit(kept: readonly Entry<Extra>[], fresh: Entry<Extra>[]) {
+    const merged = mergeRecipients([...kept, ...fresh]);
     const added = merged.filter(isReachable).length - valid.length;
-    const duplicates = entries.length - merged.length;
+    const duplicates = kept.length + fresh.length - merged.length;
     const news = [added > 0 && t("added", { count: added }), duplicates > 0 && t("merged", { count: duplicates })];
     if (news.some(Boolean)) toast(news.filter(Boolean).join(" "));
-    onChange(merged);
+    onChange([...merged.slice(kept.length), ...merged.slice(0, kept.length)]);
   }
 
-  // The newest come first, where the person who added them is looking.
-  const add = (recipients: Recipient[]) => commit([...(recipients as Entry<Extra>[]), ...value]);
-  const mend = (entry: Entry<Extra>, phone: string) => commit([{ ...entry, phone }, ...without(entry)]);
+  const add = (recipients: Recipient[]) => commit(value, recipients as Entry<Extra>[]);
+  const mend = (entry: Entry<Extra>, phone: string) => commit(without(entry), [{ ...entry, phone }]);
   const without = (entry: Entry<Extra>) => value.filter((other) => other !== entry);
 
   async function clear() {

@@ -6,7 +6,7 @@ import { Card, Column, Row, StatusPill, Text } from "@/components";
 import { useLanguage } from "@/locales";
 import { space, type Tone } from "@/theme/tokens";
 
-const TONES: Record<NoticeSendStatus, Tone> = { queued: "progress", sent: "good", failed: "bad", invalid: "attention" };
+const TONES: Record<NoticeSendStatus, Tone> = { queued: "progress", sent: "good", failed: "bad", invalid: "bad" };
 
 /** A send, or an entry of the list that was left out as invalid. */
 export type Result = Pick<NoticeSend, "id" | "phone" | "name" | "status" | "error"> & Partial<NoticeSend>;

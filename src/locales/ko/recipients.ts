@@ -1,7 +1,7 @@
 export default {
   title: "받는 분",
   none: "받는 분을 주소록에서 고르거나, 번호를 직접 넣어 주세요.",
-  noneWithoutBook: "번호를 직접 입력하거나, 엑셀이나 메모의 명단을 붙여 넣어 주세요.",
+  noneWithoutBook: "번호를 입력하거나 명단을 붙여 넣어 주세요.",
   add: "추가",
   added: "{{count}}명을 추가했습니다.",
   merged: "겹치는 번호 {{count}}개는 하나로 합쳤습니다.",

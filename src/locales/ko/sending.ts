@@ -26,7 +26,7 @@ export default {
     title: "보내는 사람",
     description: "받는 분이 아는 이름으로 보내세요. 고인과의 관계에 따라 부친상, 빙부상처럼 제목이 달라집니다.",
     family: "유가족 일동",
-    choose: "눌러서 보내는 분의 이름을 골라 주세요",
+    choose: "내 이름을 골라 주세요",
     other: "다른 이름으로",
     name: "이름",
     relation: "고인과의 관계",
