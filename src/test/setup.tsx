@@ -67,4 +67,9 @@ jest.mock("react-native-sortables", () => ({
 }));
 
 // Its import subclasses a native class, which jest-expo has no stand-in for.
-jest.mock("expo-contacts", () => ({}));
+
+jest.mock("expo-contacts", () => ({
+  Contact: { getAllDetails: jest.fn(async () => []) },
+  ContactField: {},
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+}));

@@ -14,7 +14,10 @@ export async function readSummary(ctx: HallContext): Promise<SendingSummary> {
   const told = await sendsOf(ctx)
     .where("status", "!=", "failed")
     .where("kind", "=", "notice")
-    .select([sql<string>`sender ->> 'name'`.as("senderName"), sql<string[]>`array_agg(distinct phone)`.as("phones")])
+    .select([
+      sql<string>`sender ->> 'name'`.as("senderName"),
+      sql<string[]>`json_agg(distinct phone collate "C")`.as("phones"),
+    ])
     .groupBy("senderName")
     .execute();
   const test = await callersSenderRow(ctx)

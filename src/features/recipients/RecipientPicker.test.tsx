@@ -4,12 +4,6 @@ import { useState } from "react";
 import { renderScreen } from "@/test";
 import { RecipientPicker } from "./RecipientPicker";
 
-jest.mock("expo-contacts", () => ({
-  Contact: { getAllDetails: jest.fn() },
-  ContactField: {},
-  requestPermissionsAsync: jest.fn(),
-}));
-
 let latest;
 function Picker({ initial = [] }) {
   const [value, setValue] = useState(initial);
