@@ -158,3 +158,7 @@ describe("for any list", () => {
 test.each(["길동", "ㅎㄱㄷ", "홍ㄱ", "2345-67"])("a search for %j finds one person", (typed) => {
   expect(searchRecipients(BOTH, typed)).toEqual([BOTH[0]]);
 });
+
+test("a decomposed ㅡ in a header or a name is not a hyphen", () => {
+  expect(read(`연락처\t이름\n${A}\t김은승`.normalize("NFD"))).toEqual([{ phone: A, name: "김은승" }]);
+});

@@ -46,7 +46,9 @@ const FULL_WIDTH_OFFSET = 0xfee0;
 
 /** Undoes what keyboards and copying do to digits and punctuation, and leaves names as they are. */
 export function plainCharacters(text: string): string {
+  // Composed first, or the ㅡ inside a decomposed 은 would be taken for a hyphen.
   return text
+    .normalize("NFC")
     .replace(INVISIBLE, "")
     .replace(DASHES, "-")
     .replace(FULL_WIDTH, (wide) => String.fromCharCode(wide.charCodeAt(0) - FULL_WIDTH_OFFSET))

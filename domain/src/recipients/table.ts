@@ -135,7 +135,6 @@ function readLooseRows(rows: string[][]): PastedRow[] {
 export function readPastedTable(pasted: string): PastedRow[] {
   if (pasted.length > LIMITS.pastedCharacters) throw listTooLong();
   const text = plainCharacters(pasted.replace(/\r\n?|[\u0085\u2028\u2029]/g, "\n"))
-    .normalize("NFC")
     // A spreadsheet's thousands separators, as in 1,023,456,789.
     .replace(/\b(?:821|1),0\d\d,\d{3},\d{3}\b/g, (number) => number.replaceAll(",", ""));
 
