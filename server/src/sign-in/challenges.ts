@@ -12,12 +12,10 @@ import {
   type CodeSent,
   type Refusal,
 } from "@memorial/domain";
-import { sql } from "kysely";
 import { randomInt } from "node:crypto";
 import { spend, type Allowance } from "../lib/allowance";
 import type { Context } from "../lib/context";
 import type { RequestContext } from "../lib/http";
-import type { Queue } from "../lib/jobs";
 import { queueMessages } from "../lib/outgoing";
 import { randomToken, sameSecret } from "../lib/secrets";
 import { readFuneralHome } from "../settings";
@@ -103,16 +101,3 @@ export async function readLocks(ctx: Context, people: Person[]): Promise<(person
 export async function liftLock(ctx: Context, person: Person): Promise<void> {
   await ctx.db.updateTable("codeChallenges").set(NO_WRONG_TRIES).where("key", "in", keysOf(ctx, person)).execute();
 }
-
-export const staleChallengesQueue: Queue = {
-  name: "stale-challenges",
-  cron: "20 4 * * *",
-
-  async run({ db, clock }) {
-    const yesterday = new Date(clock.now().getTime() - DAY_MS).toISOString();
-    await db
-      .deleteFrom("codeChallenges")
-      .where(sql<boolean>`coalesce(greatest(code_expires_at, locked_until, week_ends_at) < ${yesterday}, true)`)
-      .execute();
-  },
-};

@@ -1,6 +1,6 @@
 import type { Feature } from "../lib/feature";
-import { staleChallengesQueue } from "./challenges";
 import { signInRoutes } from "./routes";
+import { staleChallengesQueue } from "./sweep";
 
 export { liftLock, readLocks } from "./challenges";
 export { endSessions, onSessionsEnded, startSession } from "./sessions";

@@ -29,7 +29,14 @@ export function ChiefSheet({ onClose }: { onClose: () => void }) {
   }
 
   return (
-    <FormSheet title={t("members.changeChief")} form={form} action={change} onSubmit={submit} onClose={onClose}>
+    <FormSheet
+      title={t("members.changeChief")}
+      saveLabel={t("settings:invite.next")}
+      form={form}
+      action={change}
+      onSubmit={submit}
+      onClose={onClose}
+    >
       <FormTextField
         control={form.control}
         name="chiefMournerPhone"
