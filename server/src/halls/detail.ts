@@ -11,7 +11,7 @@ const counts = sql<HallDetail["counts"]>`json_build_object(
   'mediaItems', (select count(*) from media_items where hall_id = halls.id and kind <> 'onsite'),
   'messages', (select count(*) from condolences where hall_id = halls.id and kind = 'message'),
   'visits', (select count(*) from condolences where hall_id = halls.id and kind <> 'message'),
-  'thanked', (select count(distinct phone) from thank_you_cards where hall_id = halls.id),
+  'thanked', (select count(distinct coalesce(phone, id::text)) from thank_you_cards where hall_id = halls.id),
   'gifts', (select count(*) from gift_orders where hall_id = halls.id and status not in ('cancelled', 'failed')),
   'giftsDelivered', (select count(*) from gift_orders where hall_id = halls.id and status = 'delivered'),
   'displays', (select count(*) from displays where hall_id = halls.id and token_hash is not null)

@@ -30,5 +30,7 @@ export async function changeHallFacts(
     await publish(ctx, { hallId, topic: "hall" });
     await publish(ctx, { hallId, topic: "notice" });
   }
+  // The video's opening card carries the name.
+  if (changed.includes("deceasedName")) await publish(ctx, { hallId, topic: "video" });
   return { before, after, changed, outdated };
 }

@@ -100,7 +100,7 @@ export default {
     draft: "작성 중",
     published: "게시됨",
     video: "추모 영상",
-    mediaItems: "개 사진·영상",
+    mediaItems: "개 담음",
     videoState: {
       none: "만들기 전",
       queued: "대기 중",

@@ -37,16 +37,14 @@ function Tile({ hallId, screen, icon, title, count, unit, status }: TileProps) {
       onPress={() => openScreen(hallId, screen)}
       style={[styles.tile, { flexBasis: paired ? "40%" : "100%" }]}
     >
-      <Inline align="flex-start">
-        <Text variant="label" style={styles.title}>
-          {title}
-        </Text>
-        <Icon name={icon} color={color.textTertiary} />
-      </Inline>
+      <Text variant="label">{title}</Text>
       <Column gap="sm">
-        <Inline wrap align="baseline" style={styles.figure}>
-          <Text variant="display">{count.toLocaleString("en-US")}</Text>
-          <Text variant="secondary">{unit}</Text>
+        <Inline>
+          <Inline wrap grow align="baseline" style={styles.figure}>
+            <Text variant="display">{count.toLocaleString("en-US")}</Text>
+            <Text variant="secondary">{unit}</Text>
+          </Inline>
+          <Icon name={icon} color={color.textTertiary} />
         </Inline>
         <StatusPill {...status} />
       </Column>
@@ -127,6 +125,5 @@ export function Tiles({ hall, withMonitor }: { hall: HallDetail; withMonitor: bo
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, justifyContent: "space-between", gap: space.sm, padding: space.lg },
-  title: { flex: 1 },
   figure: { columnGap: space.xs, rowGap: 0 },
 });
