@@ -1,0 +1,79 @@
+import {
+  BLANK_FEED,
+  createPairCode,
+  DISPLAY_MESSAGES,
+  DONE,
+  getMonitor,
+  isDisplayOnline,
+  makePairCode,
+  monitorPriceChanged,
+  PAIR_CODE_MS,
+  pairDisplay,
+  secondsOnDisplay,
+  unpairDisplay,
+  wrongPairCode,
+  type DisplayFeed,
+} from "@memorial/domain";
+import { randomInt, randomUUID } from "node:crypto";
+import { routesAbout, type HallCall } from "../route";
+import { now, type Hall } from "../store";
+import { mediaOf } from "./media";
+import { isSold, sellOnce } from "./sales";
+
+const route = routesAbout("monitor");
+
+const priceDue = ({ store, hall }: HallCall) => (isSold(hall, "monitor") ? 0 : store.prices.monitor);
+const waitingCode = ({ pairing }: Hall) => (pairing && pairing.expiresAt > now() ? pairing : null);
+
+function feedOf(hall: Hall): DisplayFeed {
+  const secondsLeft = secondsOnDisplay(hall, new Date());
+  if (secondsLeft === 0) return BLANK_FEED;
+  const film = hall.videos.find(({ state }) => state === "ready");
+  const footage = mediaOf(hall, true).flatMap(({ id, url, durationSec }) =>
+    url ? ({ id, url, kind: durationSec ? "clip" : "photo" } as const) : [],
+  );
+  const messages = hall.condolences.filter(
+    ({ kind, hidden, familyOnly }) => kind === "message" && !hidden && !familyOnly,
+  );
+  return {
+    hall: { ...hall, portraitUrl: hall.notice.portraitUrl, noticeQr: null, secondsLeft },
+    playlist: film?.url ? [{ id: film.id, kind: "memorial", url: film.url }, ...footage] : footage,
+    messages: messages.slice(0, DISPLAY_MESSAGES),
+  };
+}
+
+export const monitorRoutes = [
+  route(getMonitor, "monitor.read", (call) => {
+    const { store, hall } = call;
+    const displays = hall.displays.map((display) => ({
+      ...display,
+      hallId: hall.id,
+      online: isDisplayOnline(display.lastSeen, new Date()),
+    }));
+    return {
+      displayUrl: `${store.url}/display`,
+      pairing: waitingCode(hall),
+      priceDue: priceDue(call),
+      displays,
+      feed: feedOf(hall),
+    };
+  }),
+  route(createPairCode, "monitor.control", (call) => {
+    if ((call.body.expectedPrice ?? priceDue(call)) !== priceDue(call)) throw monitorPriceChanged();
+    const expiresAt = new Date(Date.now() + PAIR_CODE_MS).toISOString();
+    return (call.hall.pairing = { pairCode: makePairCode(randomInt), expiresAt });
+  }),
+  route(pairDisplay, "anyone", ({ store, body }) => {
+    const hall = store.halls.find((each) => waitingCode(each)?.pairCode === body.pairCode);
+    if (!hall) throw wrongPairCode();
+    hall.pairing = null;
+    hall.displays.push({ id: randomUUID(), lastSeen: now() });
+    sellOnce(store, hall, "monitor");
+    store.publish(hall, "monitor");
+    return { token: randomUUID() };
+  }),
+  route(unpairDisplay, "monitor.unpair", ({ hall, params }) => {
+    hall.displays = hall.displays.filter(({ id }) => id !== params.id);
+    return DONE;
+  }),
+];
