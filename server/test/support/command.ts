@@ -35,7 +35,12 @@ export function startCommand(args: string[], settings: Settings = {}, cli = pack
     return ended;
   }
 
-  return { pid: child.pid as number, output: () => output, ended, printed, stop };
+  /** Passes what it prints from now on to this process's own output. */
+  function echo() {
+    for (const stream of [child.stdout, child.stderr]) stream.on("data", (text) => process.stdout.write(text));
+  }
+
+  return { pid: child.pid as number, output: () => output, ended, printed, echo, stop };
 }
 
 export const runCommand = (args: string[], settings?: Settings) => startCommand(args, settings).ended;
