@@ -94,6 +94,42 @@ describe("a pasted account", () => {
     expect(readAccountLine(line)).toEqual({ bank: "004", number: "12345601234567", holder: "홍길동" });
   });
 
+  test("whatever is pasted, the number is made of its digits and the holder is clean text", () => {
+    const parts = [
+      "국민",
+      "하나",
+      "은행",
+      "홍길동",
+      "123456-01-234567",
+      "1234567890",
+      "１２",
+      "ㅡ",
+      "-",
+      ". ",
+      " ",
+      "\n",
+      "\0",
+      "\ud800",
+      "(",
+      "constructor",
+    ];
+    const pasted = fc.array(fc.oneof(fc.constantFrom(...parts), fc.string({ unit: "binary", maxLength: 2 })), {
+      maxLength: 10,
+    });
+    fc.assert(
+      fc.property(pasted, (pieces) => {
+        const line = pieces.join("");
+        const read = readAccountLine(line);
+        if (!read) return;
+        expect(read.number).toMatch(/^\d{10,}$/);
+        expect(line.normalize("NFKC").replace(/\D/g, "")).toContain(read.number);
+        expect(read.bank ?? "004").toMatch(/^\d{3}$/);
+        expect(read.holder ?? "").not.toMatch(/[\p{Cc}\p{Cs}]/u);
+      }),
+      { seed: 1, numRuns: 3000 },
+    );
+  });
+
   test("leaves out whatever is uncertain", () => {
     expect(readAccountLine("없는은행 012-3456-7890 홍길동")).toEqual({ number: "01234567890" });
     expect(readAccountLine("하나 국민 1234567890")).toEqual({ number: "1234567890" });

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { endpoint, instantSchema, listOf, listQuerySchema } from "../common";
+import { endpoint, instantSchema, line, listOf, listQuerySchema } from "../common";
 import { noticeChangesSchema, noticeSchema, storedAccountSchema } from "./notice";
 
 export const listBanks = endpoint({
@@ -23,7 +23,7 @@ export const updateNotice = endpoint({
   body: z.object({
     changes: noticeChangesSchema,
     ageMs: z.number().min(0).default(0).meta({ description: "How long ago the edit was made" }),
-    sourceId: z.string().max(64).optional().meta({ description: "Names a sender whose edits arrive in order" }),
+    sourceId: line(64).optional().meta({ description: "Names a sender whose edits arrive in order" }),
   }),
   response: noticeSchema,
 });

@@ -4,7 +4,7 @@ import { gzipSync } from "node:zlib";
 import sharp from "sharp";
 import { describe, expect, test } from "vitest";
 import { storeBytes } from "../../src/lib/storage";
-import { serverForThisFile } from "../support";
+import { FUNERAL_HOME, serverForThisFile } from "../support";
 import { anAccount, MOURNER, newNotice } from "./support";
 
 const server = await serverForThisFile();
@@ -235,4 +235,13 @@ describe("after the funeral", () => {
     await (await server.signedIn(family.phone)).post(`${path}/extend`);
     expect(await html()).toMatch(DETAILS);
   });
+});
+
+test("a change to the funeral home's details shows on a kept page at once", async () => {
+  const { admin, html } = await newPage();
+  for (const name of ["새이름장례식장", FUNERAL_HOME.name]) {
+    await html();
+    await admin.put("/funeral-home", { ...FUNERAL_HOME, name });
+    expect(await html()).toContain(name);
+  }
 });

@@ -7,7 +7,6 @@ import type { Events } from "../../lib/events";
 import type { RequestContext } from "../../lib/http";
 import { sha256 } from "../../lib/secrets";
 import { renderPage } from "../../pages";
-import { catchingUp } from "./caught-up";
 import { noticePage } from "./notice-page";
 import { publishedRow, viewOf } from "./view";
 
@@ -27,16 +26,15 @@ interface Entry {
   page: Promise<ReadyPage>;
 }
 
-function openCache(ctx: Context) {
-  const { events } = ctx;
-  // The funeral home's own details change with no event in the hall, and wait out the minute.
+function openCache(events: Events) {
   const entries = new LRUCache<string, Entry>({ max: 200, ttl: MINUTE_MS });
   events.onGap(() => entries.clear());
+  events.onFuneralHome(() => entries.clear());
   events.onAnyHall(({ hallId, topic }) => {
     if (!SHOWN_TOPICS.has(topic)) return;
     for (const [slug, entry] of [...entries]) if ((entry.hallId ?? hallId) === hallId) entries.delete(slug);
   });
-  return { entries, caughtUp: catchingUp(ctx) };
+  return entries;
 }
 
 const caches = new WeakMap<Events, ReturnType<typeof openCache>>();
@@ -54,17 +52,17 @@ async function prepare(ctx: Context, slug: string, onRead?: (hallId: string) => 
 }
 
 async function currentPage(ctx: Context, slug: string): Promise<ReadyPage> {
-  const cache = caches.get(ctx.events) ?? openCache(ctx);
+  const cache = caches.get(ctx.events) ?? openCache(ctx.events);
   caches.set(ctx.events, cache);
   // Hearing first of every change committed so far is what makes a kept page as fresh as a new one, in any process.
-  if (!(await cache.caughtUp())) return prepare(ctx, slug);
+  if (!(await ctx.events.caughtUp())) return prepare(ctx, slug);
 
   const day = seoulDay(ctx.clock.now());
-  const kept = cache.entries.get(slug);
+  const kept = cache.get(slug);
   if (kept?.day === day) return kept.page;
   const entry: Entry = { day, page: prepare(ctx, slug, (hallId) => (entry.hallId = hallId)) };
-  cache.entries.set(slug, entry);
-  entry.page.catch(() => cache.entries.delete(slug));
+  cache.set(slug, entry);
+  entry.page.catch(() => cache.delete(slug));
   return entry.page;
 }
 
