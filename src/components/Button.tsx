@@ -3,6 +3,7 @@ import { color, disabledLook, fills, radius, shadow, size, space, tones } from "
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useLargeText } from "./use-large-text";
 
 const LOOKS = {
   primary: { box: { ...fills.dark, ...shadow.raised }, text: color.onDark },
@@ -31,18 +32,28 @@ export interface ButtonProps {
 export function Button(props: ButtonProps) {
   const { label, variant = "primary", icon, busy, disabled, compact, grow, accessibilityLabel, style, ...rest } = props;
   const look = LOOKS[variant];
+  // Half a line has no room for both an icon and large text.
+  const tight = useLargeText() && grow;
   return (
     <Touchable
       {...rest}
       aria-label={accessibilityLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
-      style={[styles.button, look.box, compact && styles.compact, grow && styles.grow, disabled && disabledLook, style]}
+      style={[
+        styles.button,
+        look.box,
+        compact && styles.compact,
+        grow && styles.grow,
+        tight && styles.tight,
+        disabled && disabledLook,
+        style,
+      ]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={look.text} />
       ) : (
-        icon && <Icon name={icon} size={20} color={look.text} />
+        icon && !tight && <Icon name={icon} size={20} color={look.text} />
       )}
       <Text variant={compact ? "secondary" : "label"} strong center style={{ color: look.text, flexShrink: 1 }}>
         {label}
@@ -83,5 +94,6 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: size.touch, paddingHorizontal: space.lg, gap: 6 },
   grow: { flex: 1 },
+  tight: { paddingHorizontal: space.sm },
   round: { ...centred, width: size.touch, height: size.touch },
 });

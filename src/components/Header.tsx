@@ -6,6 +6,7 @@ import { IconButton, type IconButtonProps } from "./Button";
 import { Column, Inline } from "./Layout";
 import { useSurroundings } from "./screen-context";
 import { Text } from "./Text";
+import { useLargeText } from "./use-large-text";
 
 export interface HeaderProps {
   title: string;
@@ -19,31 +20,36 @@ export interface HeaderProps {
   trailing?: ReactNode;
 }
 
+// The title is large already, and shares its line with buttons.
+const MOST_HEADER_SCALE = 1.3;
+
 export function Header({ title, actions = [], trailing, ...own }: HeaderProps) {
   const { t } = useTranslation();
   const around = useSurroundings();
   const { overline = around.overline, onBack = around.onBack } = own;
+  const largeText = useLargeText();
   return (
     <>
       <Inline gap="md" style={styles.header}>
         {onBack && <IconButton icon="chevron-back" label={t("back")} onPress={onBack} />}
         <Column gap="none" grow>
           {!!overline && (
-            <Text variant="overline" tone="tertiary" numberOfLines={2}>
+            <Text variant="overline" tone="tertiary" numberOfLines={2} maxFontSizeMultiplier={MOST_HEADER_SCALE}>
               {overline}
             </Text>
           )}
-          <Text variant={onBack ? "title" : "display"} heading={1}>
+          <Text variant={onBack ? "title" : "display"} heading={1} maxFontSizeMultiplier={MOST_HEADER_SCALE}>
             {title}
           </Text>
         </Column>
         <Inline>
-          {trailing}
+          {!largeText && trailing}
           {actions.map((action) => (
             <IconButton key={action.label} {...action} />
           ))}
         </Inline>
       </Inline>
+      {largeText && trailing}
       {around.banners}
     </>
   );

@@ -5,6 +5,7 @@ import { Icon, type IconName } from "./Icon";
 import { Column, Inline } from "./Layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useLargeText } from "./use-large-text";
 
 interface RowContent {
   title: string;
@@ -25,6 +26,7 @@ interface RowContent {
 }
 
 function Content({ title, subtitle, icon, leading, value, trailing, children, danger }: RowContent) {
+  const stacked = useLargeText();
   return (
     <>
       {leading}
@@ -35,13 +37,19 @@ function Content({ title, subtitle, icon, leading, value, trailing, children, da
         </Text>
         {!!subtitle && <Text variant="secondary">{subtitle}</Text>}
         {children}
+        {stacked && !!value && <Text tone="secondary">{value}</Text>}
+        {stacked && !!trailing && (
+          <Inline wrap style={styles.below}>
+            {trailing}
+          </Inline>
+        )}
       </Column>
-      {!!value && (
+      {!stacked && !!value && (
         <Text tone="secondary" style={styles.value}>
           {value}
         </Text>
       )}
-      {trailing}
+      {!stacked && trailing}
     </>
   );
 }
@@ -121,6 +129,7 @@ export function SwitchRow({ checked, onChange, ...row }: ToggleProps) {
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: "row", alignItems: "center", gap: space.md, minHeight: 56, paddingVertical: space.md },
   value: { flexShrink: 1, maxWidth: "60%", textAlign: "right" },
+  below: { marginTop: space.xs },
   tick: {
     width: 26,
     height: 26,

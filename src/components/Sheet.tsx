@@ -12,6 +12,7 @@ import { InSheetContext } from "./Input";
 import { Column, Inline } from "./Layout";
 import { Text } from "./Text";
 import { ToastHost } from "./ToastHost";
+import { useLargeText } from "./use-large-text";
 
 export interface SheetProps {
   /** The children exist only while it is open. Left out, the sheet is open for as long as it is rendered. */
@@ -49,6 +50,8 @@ function OpenSheet(props: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  // A large heading that stayed in view would leave no room for the form.
+  const pinned = useLargeText() ? [] : [0];
 
   async function askToClose() {
     if (!busy && (!dirty || (await confirmDiscard()))) onClose();
@@ -75,7 +78,7 @@ function OpenSheet(props: SheetProps) {
           onClose={onClose}
           style={{ marginHorizontal: Math.max(0, (width - size.readable) / 2) }}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]} testID={props.testID}>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={pinned} testID={props.testID}>
             <View>
               <Inline style={styles.heading}>
                 <Column gap="xs" grow>
@@ -107,7 +110,7 @@ function OpenSheet(props: SheetProps) {
             </InSheetContext>
           </BottomSheetScrollView>
         </BottomSheet>
-        <ToastHost />
+        <ToastHost overSheet />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -4,8 +4,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
 import { hideToast, useToastStore } from "@/state/toast";
 import { color, radius, shadow, size, space } from "@/theme/tokens";
+import { dockClearance } from "./Dock";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useKeyboardShown } from "./use-keyboard-shown";
 
 const SHOWN_MS = { plain: 4000, withAction: 8000 };
 
@@ -21,10 +23,13 @@ function useIsTopmost(): boolean {
   return useHosts((hosts) => hosts.at(-1) === id);
 }
 
-export function ToastHost() {
+/** Clear of the title, the main action and the dock. A sheet or the keyboard leaves room only at the top. */
+export function ToastHost({ overSheet }: { overSheet?: boolean }) {
   const topmost = useIsTopmost();
   const shown = useToastStore((state) => (topmost ? state.shown : null));
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const atTop = useKeyboardShown() || overSheet;
+  const place = atTop ? { top: top + space.md } : { bottom: dockClearance(bottom) + size.action + space.xl };
   const action = shown?.action;
 
   useEffect(() => {
@@ -35,7 +40,7 @@ export function ToastHost() {
   }, [shown]);
 
   return (
-    <View aria-live="polite" pointerEvents="box-none" style={[styles.berth, { top: top + space.md }]}>
+    <View aria-live="polite" pointerEvents="box-none" style={[styles.berth, place]}>
       {shown && (
         <View role="status" testID="toast" pointerEvents={action ? "box-none" : "none"} style={styles.toast}>
           <Text variant="secondary" tone="onDark" style={styles.message}>

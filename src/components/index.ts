@@ -41,3 +41,4 @@ export { Touchable } from "./Touchable";
 export { useDebounced } from "./use-debounced";
 export { VideoPlayer } from "./VideoPlayer";
 export { useLeaveGuard } from "./use-leave-guard";
+export { useLargeText } from "./use-large-text";

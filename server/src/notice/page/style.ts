@@ -25,7 +25,7 @@ dd{margin:0;font-weight:500}
 .unknown{color:var(--quiet);font-weight:400}
 .names{display:flex;flex-wrap:wrap;gap:0 .9rem}
 .reachable{flex-basis:100%}
-.reachable a{display:inline-block;margin:-10px 0 -10px .4rem;padding:10px 0;font-weight:400;white-space:nowrap}
+.reachable a{display:inline-block;margin:-10px 0 -10px .4rem;padding:10px 0;font-weight:400}
 .names:has(.reachable){row-gap:.5rem}
 .actions{display:flex;flex-wrap:wrap;gap:8px;padding-top:.4rem}
 .actions:empty{display:none}

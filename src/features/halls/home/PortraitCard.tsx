@@ -1,7 +1,7 @@
 import type { HallDetail } from "@memorial/domain";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Card, Chrysanthemum, Column, Inline, Picture, Text } from "@/components";
+import { Card, Chrysanthemum, Column, Inline, Picture, Text, useLargeText } from "@/components";
 import { useLanguage } from "@/locales";
 import { color, radius, shadow, space, tones } from "@/theme/tokens";
 import { funeralDays, HallStatusPill } from "../HallSummary";
@@ -10,9 +10,10 @@ export function PortraitCard({ hall }: { hall: HallDetail }) {
   const { t } = useTranslation(["halls", "common"]);
   const language = useLanguage();
   const name = t("common:deceased", { name: hall.deceasedName });
+  const stacked = useLargeText();
   return (
     <Card shape="hero">
-      <Inline gap="card">
+      <Inline gap="card" style={stacked && styles.stacked}>
         <View style={styles.mount}>
           {hall.portraitUrl ? (
             <Picture
@@ -27,7 +28,7 @@ export function PortraitCard({ hall }: { hall: HallDetail }) {
             </View>
           )}
         </View>
-        <Column gap="sm" grow>
+        <Column gap="sm" grow={!stacked}>
           <HallStatusPill status={hall.status} />
           <Text variant="title" heading={2}>
             {name}
@@ -43,7 +44,14 @@ export function PortraitCard({ hall }: { hall: HallDetail }) {
 }
 
 const styles = StyleSheet.create({
-  mount: { ...shadow.raised, padding: space.xs, borderRadius: radius.control, backgroundColor: color.white },
+  stacked: { flexDirection: "column", alignItems: "stretch" },
+  mount: {
+    alignSelf: "center",
+    ...shadow.raised,
+    padding: space.xs,
+    borderRadius: radius.control,
+    backgroundColor: color.white,
+  },
   portrait: { width: 102, height: 136, borderRadius: radius.field },
   flower: { alignItems: "center", justifyContent: "center", backgroundColor: tones.neutral.fill },
 });

@@ -1,7 +1,7 @@
 import { getCondolenceSummary, type HallDetail } from "@memorial/domain";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
-import { Card, Column, Icon, Inline, StatusPill, Text, type IconName } from "@/components";
+import { StyleSheet } from "react-native";
+import { Card, Column, Icon, Inline, StatusPill, Text, type IconName, useLargeText } from "@/components";
 import { useResource } from "@/services";
 import { color, space, type Tone } from "@/theme/tokens";
 import { openScreen, type HallScreen } from "./open-screen";
@@ -13,9 +13,6 @@ const VIDEO_TONES = {
   ready: "good",
   failed: "bad",
 } as const;
-
-// Past this text size two tiles no longer fit side by side.
-const MOST_PAIRED_TEXT_SCALE = 1.3;
 
 interface TileProps {
   hallId: string;
@@ -29,7 +26,7 @@ interface TileProps {
 }
 
 function Tile({ hallId, screen, icon, title, count, unit, status }: TileProps) {
-  const paired = useWindowDimensions().fontScale <= MOST_PAIRED_TEXT_SCALE;
+  const paired = !useLargeText();
   return (
     <Card
       shape="tile"
