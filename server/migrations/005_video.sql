@@ -39,3 +39,10 @@ create table memorial_videos (
   created_at timestamptz not null
 );
 create index on memorial_videos (hall_id, seq);
+
+-- Keeps what an unfinished video is made from out of the sweep, even after the hall has removed it.
+create table video_sources (
+  video_id uuid not null references memorial_videos on delete cascade,
+  file_key text not null references files,
+  primary key (video_id, file_key)
+);

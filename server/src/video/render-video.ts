@@ -75,6 +75,7 @@ async function produce(ctx: Context, video: Video, signal: AbortSignal): Promise
 
   await transact(ctx, async (tx) => {
     if (!(await advance(tx, id, { state: "ready", progress: 100, outputKey, posterKey }))) return;
+    await tx.db.deleteFrom("videoSources").where("videoId", "=", id).execute();
     await recordAddOnSale(tx.db, hallId, "video", tx.clock.now(), video.price);
     await dropOldVideos(tx, hallId);
     await raiseAlert(tx, { hallId, topic: "video", id, alert: "video_ready" });

@@ -53,6 +53,12 @@ async function presenter(ctx: HallContext): Promise<(row: VideoRow) => MemorialV
   });
 }
 
+async function holdSources({ db }: HallContext, { id, items, opening }: VideoRow): Promise<void> {
+  const keys = new Set([...items.map(({ key }) => key), opening.portraitKey]);
+  const sources = [...keys].flatMap((fileKey) => (fileKey ? [{ videoId: id, fileKey }] : []));
+  await db.insertInto("videoSources").values(sources).execute();
+}
+
 async function queueRender(ctx: HallContext, row: VideoRow): Promise<MemorialVideo> {
   const unfinished = await videosOfHall(ctx).where("state", "in", ["queued", "rendering"]).select("id").execute();
   if (unfinished.length > MOST_UNFINISHED) throw tooOften(BUSY_SECONDS);
@@ -87,6 +93,7 @@ export const videoRoutes = [
         })
         .returningAll()
         .executeTakeFirstOrThrow();
+      await holdSources(ctx, row);
       return queueRender(ctx, row);
     },
     { bodyIds: ({ hallId, itemIds }) => ({ halls: hallId, media: itemIds }) },

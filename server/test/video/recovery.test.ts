@@ -2,6 +2,7 @@ import { spawnSync } from "node:child_process";
 import { mkdirSync, renameSync, rmSync, statfsSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { expect, onTestFinished, test } from "vitest";
+import { sweepFiles } from "../../src/backup/sweep";
 import { mediaFolder, scratchFolder, storedPath } from "../../src/lib/storage";
 import { serverForThisFile } from "../support";
 import { startCommand } from "../support/command";
@@ -48,6 +49,17 @@ test("a failure names the item, keeps the media, and can be retried", slow, asyn
   expect((await family.post(`/videos/${video.id}/retry`)).body).toMatchObject({ state: "queued", error: null });
   expect((await finished(family, video.id)).state).toBe("ready");
   expect((await family.post(`/videos/${video.id}/retry`)).status).toBe(409);
+});
+
+test("the sweep keeps what an unfinished video needs, though the hall removed it", slow, async () => {
+  const { hall, family, item } = await hallWithPhoto("maroon");
+  const { body: video } = await create(family, hall.id, [item]);
+  expect((await family.delete(`/media/${item.id}`)).status).toBe(200);
+  for (const days of [10, 20]) {
+    await sweepFiles({ ...server.services, clock: { now: () => new Date(Date.now() + days * 86_400_000) } });
+  }
+  startWorker();
+  expect((await finished(family, video.id)).state).toBe("ready");
 });
 
 test("a full disk fails clearly and loses no upload", slow, async ({ skip }) => {

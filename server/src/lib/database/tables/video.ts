@@ -53,6 +53,7 @@ export interface VideoTables {
     order: number;
     createdAt: Instant;
   };
+  videoSources: { videoId: string; fileKey: string };
   memorialVideos: {
     id: Generated<string>;
     seq: GeneratedAlways<number>;
