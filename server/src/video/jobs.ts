@@ -13,7 +13,8 @@ import { studioOf } from "./render/studio";
 
 // A job mostly waits for its pieces. The studio, not the queue, limits the work.
 const JOBS_AT_ONCE = 32;
-const PAUSE_MS = 1000;
+// Longer than the gap between two uploads, of which one may be a clip.
+const PAUSE_MS = 3000;
 
 export const renderQueue: Queue<{ videoId: string }> = {
   name: "video-render",

@@ -4,10 +4,10 @@ import type { ClipFacts } from "../../lib/database/tables/video";
 import { FADE_FRAMES, FPS } from "./format";
 
 /** Raise it when the same plan should give other pixels or sound, so that cached pieces are left behind. */
-const RENDERER_VERSION = 1;
+const RENDERER_VERSION = 2;
 
 /** A clip's caption leaves after this, so that mending it encodes seconds and not the whole clip again. */
-export const CLIP_CAPTION_FRAMES = 6 * FPS;
+export const CLIP_CAPTION_FRAMES = 5 * FPS;
 // Clips are cut into runs of about this length, which spread over the cores and let other halls in between.
 const RUN_FRAMES = 5 * FPS;
 
