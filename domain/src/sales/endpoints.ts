@@ -3,7 +3,8 @@ import { daySchema, endpoint, idSchema, listOf, listQuerySchema, priceSchema } f
 import { chargesSchema, settlementSchema } from "./billing";
 import { saleSchema, salesReportSchema } from "./report";
 
-const range = { from: daySchema.optional(), to: daySchema.optional() };
+const dayOrBlank = daySchema.or(z.literal("").transform(() => undefined)).optional();
+const range = { from: dayOrBlank, to: dayOrBlank };
 const settlementBody = z.object({ settlement: settlementSchema });
 
 export const addOnPricesSchema = z.object({ video: priceSchema, monitor: priceSchema });

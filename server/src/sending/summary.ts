@@ -6,12 +6,12 @@ import { explainFailure, sendsOf, statusColumn } from "./rows";
 import { callersSenderRow, usualSender } from "./sender";
 
 export async function readSummary(ctx: HallContext): Promise<SendingSummary> {
-  const counts = await sendsOf(ctx)
+  const counting = sendsOf(ctx)
     .where("latest", "=", true)
     .groupBy(statusColumn)
     .select([statusColumn.as("status"), sql<number>`count(*)::int`.as("count")])
     .execute();
-  const told = await sendsOf(ctx)
+  const listing = sendsOf(ctx)
     .where("status", "!=", "failed")
     .where("kind", "=", "notice")
     .select([
@@ -20,12 +20,14 @@ export async function readSummary(ctx: HallContext): Promise<SendingSummary> {
     ])
     .groupBy("senderName")
     .execute();
-  const test = await callersSenderRow(ctx)
+  const testing = callersSenderRow(ctx)
     .innerJoin("outgoingMessages", "outgoingMessages.id", "testMessageId")
     .select(["status", "failure", "failureDetail"])
     .executeTakeFirst();
+  const naming = readNotice(ctx, ctx.hall.id).then((notice) => usualSender(ctx, notice));
+  const [counts, told, test, sender] = await Promise.all([counting, listing, testing, naming]);
   return {
-    sender: await usualSender(ctx, await readNotice(ctx, ctx.hall.id)),
+    sender,
     counts: {
       queued: 0,
       sent: 0,
