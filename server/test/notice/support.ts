@@ -8,7 +8,7 @@ export const anAccount = (index = 0) => ({ bank: "004", number: `01234560123${in
 export async function newNotice(server: TestServer) {
   const people = await server.newHall();
   const path = `/halls/${people.hall.id}/notice`;
-  const edit = (changes, rest = {}, person = people.family) => person.patch(path, { changes, ...rest });
+  const edit = (changes: object, rest = {}, person = people.family) => person.patch(path, { changes, ...rest });
   return {
     ...people,
     path,

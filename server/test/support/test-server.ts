@@ -14,7 +14,7 @@ export async function newDatabaseUrl() {
   await client.connect();
   await client.query(`create database ${name}`);
   await client.end();
-  return process.env.TEST_CLUSTER_URL.replace(/\/\w+(?=\?|$)/, `/${name}`);
+  return process.env.TEST_CLUSTER_URL?.replace(/\/\w+(?=\?|$)/, `/${name}`);
 }
 
 /** The real time, plus whatever a test has skipped. */
