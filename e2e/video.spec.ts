@@ -117,9 +117,11 @@ test("items are sorted, dragged, moved, captioned and removed, and a relative se
 test("a dropped connection loses no upload and no place", async ({ funeral, openApp }) => {
   const page = await openApp(funeral.family, `/hall/${funeral.hall.id}/video`);
   const files = await photos(3);
-  await page.route("**/media", (route) => (route.request().method() === "POST" ? route.abort() : route.fallback()), {
-    times: 1,
-  });
+  await page.route(
+    (url) => url.pathname === "/media",
+    (route) => route.abort(),
+    { times: 1 },
+  );
   await pickFiles(page, PICK, files);
   await expect(page.getByText("1개를 올리다가 멈췄습니다")).toBeVisible();
   await expect.poll(() => namesOf(funeral)).toEqual(["1.jpg", "2.jpg"]);

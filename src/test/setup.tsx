@@ -62,7 +62,7 @@ jest.mock("expo-audio", () => {
 
 jest.mock("react-native-sortables", () => ({
   Grid: ({ data, renderItem }) =>
-    require("react").Children.toArray(data.map((item, index) => renderItem({ item, index }))),
+    data.map((item, index) => require("react").cloneElement(renderItem({ item, index }), { key: item.id })),
   Handle: ({ children }) => children,
 }));
 

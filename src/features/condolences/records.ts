@@ -61,7 +61,9 @@ function recordOfQueuedVisit({ id, request, madeAt, answer }: EditOf<typeof addV
 }
 
 /** Lays the queued hiding and corrections over records from the server. */
-export function useWithQueuedChanges(records: readonly ShownRecord[]): readonly ShownRecord[] {
+export function useWithQueuedChanges<Shown extends { id: string }>(
+  records: readonly Shown[],
+): readonly (Shown & Partial<ShownRecord>)[] {
   const edits = useEdits(changeCondolence, useHallId());
   return useMemo(() => {
     const changes = new Map<string, Partial<ShownRecord>>();

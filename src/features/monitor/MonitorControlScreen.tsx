@@ -1,8 +1,9 @@
-import { changeCondolence, getMonitor, LIMITS, type DisplayFeed } from "@memorial/domain";
+import { getMonitor, LIMITS, type DisplayFeed } from "@memorial/domain";
 import { useTranslation } from "react-i18next";
 import { Banner, Button, Card, QueryView, Row, Screen, SectionHeader, Text } from "@/components";
+import { setMessageHidden, useWithQueuedChanges } from "@/features/condolences";
 import { OnsiteFootage } from "@/features/video";
-import { queueEdit, useEdits, useResource } from "@/services";
+import { useResource } from "@/services";
 import { useHall } from "@/state";
 import { DisplayRows } from "./DisplayRows";
 import { PairingCard } from "./PairingCard";
@@ -10,16 +11,7 @@ import { PairingCard } from "./PairingCard";
 function MessageQueue({ messages }: Pick<DisplayFeed, "messages">) {
   const { t } = useTranslation("monitor");
   const { id: hallId } = useHall();
-  const edits = useEdits(changeCondolence, hallId);
-  const hide = (id: string) =>
-    queueEdit(
-      changeCondolence,
-      { params: { id }, body: { hidden: true } },
-      { scope: [hallId, "condolences"], label: t("hide") },
-    );
-  const showing = messages.filter(
-    ({ id }) => !edits.some(({ request }) => request.params.id === id && request.body.hidden),
-  );
+  const showing = useWithQueuedChanges(messages).filter((message) => !message.hidden);
   return (
     <>
       <SectionHeader title={t("messages")} count={showing.length} />
@@ -38,7 +30,7 @@ function MessageQueue({ messages }: Pick<DisplayFeed, "messages">) {
                   variant="secondary"
                   label={t("hide")}
                   accessibilityLabel={t("hideFrom", { name: message.name })}
-                  onPress={() => hide(message.id)}
+                  onPress={() => setMessageHidden({ ...message, hallId }, true)}
                 />
               }
             />

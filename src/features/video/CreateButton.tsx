@@ -20,8 +20,8 @@ export function CreateButton({ seconds, again, busy, onPress }: CreateButtonProp
   const language = useLanguage();
   const { data: offer } = useResource(getVideoPrice, { params: { id } }, { scope: [id, "video"], offline: true });
   const facts = [t("runningTime", { time: formatRunningTime(seconds) })];
-  if (offer?.price)
-    facts.push(offer.charged ? t("price.paid") : t("price.due", { price: formatWon(offer.price, language) }));
+  if (offer?.charged) facts.push(t("price.paid"));
+  else if (offer?.price) facts.push(t("price.due", { price: formatWon(offer.price, language) }));
   return (
     <>
       <Text variant="secondary" center>
