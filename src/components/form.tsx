@@ -12,6 +12,7 @@ import {
   type Resolver,
   type UseFormReturn,
 } from "react-hook-form";
+import type { TextInput } from "react-native";
 import type { z } from "zod";
 import { currentLanguage } from "@/locales";
 import type { CallError } from "@/services/call-error";
@@ -65,8 +66,9 @@ function useBinding<Input extends FieldValues, Output>(bound: Bound<Input, Outpu
 export function FormTextField<Input extends FieldValues, Output>({
   control,
   name,
+  inputRef,
   ...props
-}: Bound<Input, Output> & Omit<TextFieldProps, "value">) {
+}: Bound<Input, Output> & Omit<TextFieldProps, "value" | "ref"> & { inputRef?: (input: TextInput | null) => void }) {
   const {
     field: { ref, onChange, onBlur },
     shared,
@@ -76,7 +78,10 @@ export function FormTextField<Input extends FieldValues, Output>({
       {...props}
       {...shared}
       error={shared.error ?? props.error}
-      ref={ref}
+      ref={(input) => {
+        ref(input);
+        inputRef?.(input);
+      }}
       onChangeText={(text) => {
         onChange(text);
         props.onChangeText?.(text);
