@@ -1,4 +1,5 @@
 import {
+  BLANK_NOTICE,
   createHall,
   getHall,
   HALL_DEEDS,
@@ -40,24 +41,7 @@ const blankNotice = (): Hall["notice"] => ({
   updatedAt: now(),
   stamps: {},
   extendedUntil: null,
-  title: "",
-  age: null,
-  sex: null,
-  faith: "none",
-  birthDate: null,
-  deathDate: null,
-  roomState: "named",
-  encoffining: null,
-  departure: null,
-  restingPlace: "",
-  schedule: "",
-  message: "",
-  declinesVisits: false,
-  declinesMoney: false,
-  declinesWreaths: false,
-  videoId: null,
-  mourners: [],
-  accounts: [],
+  ...BLANK_NOTICE,
 });
 
 export function openHall(store: Store, admin: Person, { chiefMournerPhone, ...facts }: NewHall): Hall {

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { addDays, daySchema, instantSchema, line, idSchema, paragraphs } from "../common";
-import { hallFactsSchema, type HallStatus } from "../halls";
+import { hallFactsSchema, type HallFact, type HallStatus } from "../halls";
 import { LIMITS } from "../limits";
 import { funeralHomeSchema } from "../settings";
 import { accountSchema } from "./account";
@@ -87,6 +87,28 @@ export const noticeContentSchema = noticeFieldsSchema.extend({
   accounts: z.array(storedAccountSchema),
 });
 export type NoticeContent = z.infer<typeof noticeContentSchema>;
+
+/** A new notice, less the hall's own facts. */
+export const BLANK_NOTICE: Readonly<Omit<NoticeContent, HallFact>> = {
+  title: "",
+  age: null,
+  sex: null,
+  faith: "none",
+  birthDate: null,
+  deathDate: null,
+  roomState: "named",
+  encoffining: null,
+  departure: null,
+  restingPlace: "",
+  schedule: "",
+  message: "",
+  declinesVisits: false,
+  declinesMoney: false,
+  declinesWreaths: false,
+  videoId: null,
+  mourners: [],
+  accounts: [],
+};
 
 /** One of the caller's edits that lost to a later one. */
 export const replacedEditSchema = z.object({

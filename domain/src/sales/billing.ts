@@ -22,6 +22,9 @@ export function isBilled(sale: Billable): boolean {
   return sale.settlement !== "refunded" && sale.status !== "cancelled" && sale.status !== "failed";
 }
 
+/** Money that was taken for an order which then fell through. Marking it refunded clears this. */
+export const isRefundDue = (sale: Billable): boolean => sale.settlement === "settled" && !isBilled(sale);
+
 /** Any settlement can be undone, but money is never taken for what wouldn't be billed. */
 export function refusalToSettle({ status }: Billable, settlement: Settlement): Refusal | null {
   if (settlement !== "settled" || isBilled({ status, settlement })) return null;

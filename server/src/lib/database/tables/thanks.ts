@@ -9,6 +9,7 @@ export interface ThanksTables {
     name: string;
     price: number;
     active: Generated<boolean>;
+    examplePrice: Generated<boolean>;
     description: Generated<string>;
     drawing: Generated<string>;
     pictureKey: string | null;
