@@ -7,6 +7,8 @@ export const giftItemSchema = z.object({
   name: z.string(),
   description: z.string(),
   price: z.int(),
+  /** The price came with the installation, and no admin has saved one yet. */
+  examplePrice: z.boolean().optional(),
   imageUrl: z.string(),
   active: z.boolean(),
 });

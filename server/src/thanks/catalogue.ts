@@ -32,7 +32,7 @@ async function changeItem(ctx: Context, typedId: string, changes: Updateable<Tab
   const id = tidyLine(typedId);
   const item = await ctx.db
     .updateTable("giftItems")
-    .set({ id, ...changes })
+    .set({ id, ...changes, ...(changes.price !== undefined && { examplePrice: false }) })
     .where("id", "=", id)
     .returningAll()
     .executeTakeFirstOrThrow(notFound);
