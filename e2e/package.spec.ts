@@ -1,43 +1,47 @@
 import { execFileSync } from "node:child_process";
-import { mkdirSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
+import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
-import { dirname, join } from "node:path";
+import { join } from "node:path";
 import sharp from "sharp";
-import * as tar from "tar";
 import { ROOT } from "../scripts/lib/project";
 import { startBuiltServer } from "../server/test/support/built-server";
 import { expect, test as base } from "./support";
 
-/** Unpacks `npm pack`'s tarball outside the checkout, beside the run-time dependencies and no others. */
-async function install(folder) {
-  execFileSync("npm", ["pack", "--ignore-scripts", "--pack-destination", folder], { cwd: ROOT, stdio: "pipe" });
-  const { name, version, bin, dependencies } = JSON.parse(readFileSync(join(ROOT, "package.json"), "utf8"));
-  await tar.extract({ file: join(folder, `${name}-${version}.tgz`), cwd: folder });
-  for (const path of Object.keys(dependencies).map((dependency) => join("node_modules", dependency))) {
-    mkdirSync(dirname(join(folder, path)), { recursive: true });
-    symlinkSync(join(ROOT, path), join(folder, path));
-  }
-  return join(folder, "package", bin[name]);
+const npm = (folder, ...args) => execFileSync("npm", args, { cwd: folder, encoding: "utf8", stdio: "pipe" }).trim();
+
+function pack(folder) {
+  const [{ filename }] = JSON.parse(npm(ROOT, "pack", "--json", "--ignore-scripts", "--pack-destination", folder));
+  return join(folder, filename);
+}
+
+/** Installs `npm pack`'s tarball outside the checkout. A git URL takes minutes, so it is tried only when given. */
+function install(folder) {
+  const source = process.env.INSTALL_FROM ?? pack(folder);
+  npm(folder, "install", "--global", "--prefix", folder, "--prefer-offline", "--no-audit", source);
+  return join(folder, "bin/funeral-memorial");
 }
 
 const test = base.extend({
   server: [
     async ({}, use) => {
       const folder = mkdtempSync(join(tmpdir(), "설치한 곳 "));
-      const server = await startBuiltServer({ cli: await install(folder) });
+      const server = await startBuiltServer({ cli: install(folder) });
       await use(server);
       await server.close();
       rmSync(folder, { recursive: true });
     },
-    { scope: "worker", timeout: 120_000 },
+    { scope: "worker", timeout: 600_000 },
   ],
 });
 
-test("The packed server does the main job outside the checkout", async ({ server, funeral, openApp }) => {
+test("The installed server does the main job outside the checkout", async ({ server, funeral, openApp }) => {
   const { hall, family } = funeral;
   const path = `/halls/${hall.id}`;
   const page = await openApp(family);
   await expect(page.getByText("홍길동").first()).toBeVisible();
+  const fontStates = () => page.evaluate(() => [...document.fonts].map(({ status }) => status));
+  await expect.poll(fontStates).toContain("loaded");
+  expect(await fontStates()).not.toContain("error");
 
   await family.patch(`${path}/notice`, { changes: { mourners: [{ name: "홍상주", relation: "아들" }] } });
   const { publicUrl } = (await family.post(`${path}/notice/publish`)).body;
