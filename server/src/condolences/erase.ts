@@ -17,7 +17,7 @@ export const eraseRoute = route(eraseGuestNumber, "personalData.erase", async (c
     .where("phone", "=", body.phone)
     .execute();
 
-  // Any other text to the number, such as an invitation.
+  // Every other text to the number: a thank-you, a reminder or an invitation.
   const texts = db.updateTable("outgoingMessages").where("hallId", "=", hallId).where("recipient", "=", body.phone);
   await texts.where("status", "=", "queued").set({ status: "failed" }).execute();
   await texts.set({ recipient: "", failureDetail: null }).execute();

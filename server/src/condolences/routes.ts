@@ -12,6 +12,8 @@ import {
   type NewVisit,
 } from "@memorial/domain";
 import { sql } from "kysely";
+import { randomUUID } from "node:crypto";
+import { insertMany } from "../lib/database";
 import { publish } from "../lib/events";
 import { recordDeed } from "../lib/history";
 import { route, type HallContext } from "../lib/http";
@@ -22,11 +24,8 @@ const VISIT_LIST_BYTES = 2 * 1024 * 1024;
 
 async function recordVisits(ctx: HallContext, visits: NewVisit[]): Promise<string[]> {
   const shared = { hallId: ctx.hall.id, recordedBy: ctx.actor.userId, createdAt: ctx.clock.now() };
-  const rows = await ctx.db
-    .insertInto("condolences")
-    .values(visits.map((visit) => ({ ...visit, ...shared })))
-    .returning("id")
-    .execute();
+  const rows = visits.map((visit) => ({ ...visit, id: randomUUID() }));
+  await insertMany(ctx.db, "condolences", rows, shared);
   await publish(ctx, { hallId: ctx.hall.id, topic: "condolences" });
   return rows.map((row) => row.id);
 }

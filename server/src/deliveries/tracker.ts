@@ -16,7 +16,7 @@ import type { Context } from "../lib/context";
 import { publish } from "../lib/events";
 import { recordDeed } from "../lib/history";
 import { route, type HallContext } from "../lib/http";
-import { awaitsResending, giftPictureUrl, recipientMatches, sentCards, textErrorOf, writeAgain } from "../thanks";
+import { awaitsResending, giftPictureUrl, recipientMatches, textErrorOf, writeAgain } from "../thanks";
 import { cancel, lockOrder, type OrderRow } from "./progress";
 
 const trackedRows = ({ db }: Context) =>
@@ -48,24 +48,31 @@ const awaitingAddress = ({ db, hall }: HallContext) =>
     .select(["id", "cardId", "status", "phone", "reminders", "remindedAt"]);
 
 async function summarise(ctx: HallContext): Promise<DeliverySummary> {
-  const [groups, waiting] = await Promise.all([
-    sentCards(ctx)
-      .where("cards.hallId", "=", ctx.hall.id)
-      .groupBy("orders.status")
-      .select(({ fn }) => [
-        "orders.status",
-        fn.countAll<number>().as("count"),
-        fn.countAll<number>().filterWhere(awaitsResending).as("failedTexts"),
-      ])
+  const { db, hall } = ctx;
+  const orders = db.selectFrom("giftOrders").where("hallId", "=", hall.id);
+  const [groups, cards, waiting] = await Promise.all([
+    orders
+      .groupBy("status")
+      .select(({ fn }) => ["status", fn.countAll<number>().as("count")])
       .execute(),
+    db
+      .selectFrom("thankYouCards as cards")
+      .where("hallId", "=", hall.id)
+      .select(({ fn, eb }) => [
+        fn
+          .countAll<number>()
+          .filterWhere(eb("id", "not in", orders.select("cardId")))
+          .as("cardsWithoutGift"),
+        fn.countAll<number>().filterWhere(awaitsResending(hall.id)).as("failedTexts"),
+      ])
+      .executeTakeFirstOrThrow(),
     awaitingAddress(ctx).execute(),
   ]);
-  const countOf = (status: string | null) => groups.find((group) => group.status === status)?.count ?? 0;
+  const countOf = (status: string) => groups.find((group) => group.status === status)?.count ?? 0;
   const counts = orderStatusSchema.options.map((status) => [status, countOf(status)]);
   return {
     orders: Object.fromEntries(counts) as DeliverySummary["orders"],
-    cardsWithoutGift: countOf(null),
-    failedTexts: groups.reduce((sum, group) => sum + group.failedTexts, 0),
+    ...cards,
     remindable: waiting.filter((order) => !reminderRefusal(order, ctx.clock.now())).length,
   };
 }
@@ -87,7 +94,7 @@ export const trackerRoutes = [
     const { status, q, cursor, limit } = ctx.query;
     let orders = trackedRows(ctx).where("orders.hallId", "=", ctx.hall.id);
     if (status) orders = orders.where("orders.status", "=", status);
-    if (q) orders = orders.where(recipientMatches(q));
+    if (q) orders = orders.where(recipientMatches("orders", q));
     if (cursor) orders = orders.where("orders.seq", "<", Number(cursor));
     return pageOf(await readTracked(ctx, orders.orderBy("orders.seq", "desc").limit(limit + 1)), limit);
   }),

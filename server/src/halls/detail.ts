@@ -2,20 +2,22 @@ import type { HallDetail } from "@memorial/domain";
 import { sql } from "kysely";
 import type { Context } from "../lib/context";
 import type { HallAccess } from "../lib/http";
+import { messagesThatAre } from "../lib/outgoing";
 import { fileUrl } from "../lib/signed-url";
 
-const counts = sql<HallDetail["counts"]>`json_build_object(
-  'noticesSent', (
-    select count(distinct phone) from notice_sends join outgoing_messages on outgoing_messages.id = message_id
-    where notice_sends.hall_id = halls.id and status = 'sent'),
-  'mediaItems', (select count(*) from media_items where hall_id = halls.id and kind <> 'onsite'),
-  'messages', (select count(*) from condolences where hall_id = halls.id and kind = 'message'),
-  'visits', (select count(*) from condolences where hall_id = halls.id and kind <> 'message'),
-  'thanked', (select count(distinct coalesce(phone, id::text)) from thank_you_cards where hall_id = halls.id),
-  'gifts', (select count(*) from gift_orders where hall_id = halls.id and status not in ('cancelled', 'failed')),
-  'giftsDelivered', (select count(*) from gift_orders where hall_id = halls.id and status = 'delivered'),
-  'displays', (select count(*) from displays where hall_id = halls.id and token_hash is not null)
-)`.as("counts");
+/** Each table is read once. */
+const countsOf = (id: string) => sql<HallDetail["counts"]>`(select to_json(counts) from (select * from
+  (select count(distinct phone collate "C") as "noticesSent" from notice_sends where hall_id = ${id}
+    and message_id not in ${messagesThatAre("queued", id)} and message_id not in ${messagesThatAre("failed", id)}
+    and message_id is not null) sends,
+  (select count(*) as "mediaItems" from media_items where hall_id = ${id} and kind <> 'onsite') media,
+  (select count(*) filter (where kind = 'message') as messages, count(*) filter (where kind <> 'message') as visits
+    from condolences where hall_id = ${id}) records,
+  (select count(distinct coalesce(phone, id::text) collate "C") as thanked from thank_you_cards where hall_id = ${id}) cards,
+  (select count(*) filter (where status not in ('cancelled', 'failed')) as gifts,
+    count(*) filter (where status = 'delivered') as "giftsDelivered" from gift_orders where hall_id = ${id}) orders,
+  (select count(*) as displays from displays where hall_id = ${id} and token_hash is not null) paired
+) counts)`;
 
 export async function readHallDetail(
   ctx: Context,
@@ -36,7 +38,7 @@ export async function readHallDetail(
         .limit(1)
         .select("memorialVideos.state")
         .as("videoState"),
-      counts,
+      countsOf(id).as("counts"),
     ])
     .executeTakeFirstOrThrow();
   return { ...hall, standing, noticeHasVideo: hall.videoId !== null, portraitUrl: fileUrl(ctx, hall.portraitKey) };

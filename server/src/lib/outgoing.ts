@@ -1,6 +1,8 @@
 import { carrierText, textTooLong, type LiveTopic, type SendFailure } from "@memorial/domain";
+import { sql } from "kysely";
 import { randomUUID } from "node:crypto";
 import { transact, type Context } from "./context";
+import { insertMany } from "./database";
 import { publish } from "./events";
 import { enqueue, type Queue } from "./jobs";
 
@@ -32,7 +34,6 @@ function asCarried(written: string): string {
 export async function queueMessages(ctx: Context, messages: NewMessage[], purpose: Purpose = {}): Promise<string[]> {
   if (messages.length === 0) return [];
   const { hallId, topic, urgent } = purpose;
-  const createdAt = ctx.clock.now();
   const sealedTexts = new Map<string, string>();
   const sealOnce = (text: string) => {
     const sealed = sealedTexts.get(text) ?? ctx.secrets.seal(asCarried(text));
@@ -41,15 +42,12 @@ export async function queueMessages(ctx: Context, messages: NewMessage[], purpos
   };
   const rows = messages.map(({ to, text, channel = "sms", subject }) => ({
     id: randomUUID(),
-    hallId,
-    topic,
     channel,
     recipient: to,
     subject,
     sealedText: channel === "sms" ? sealOnce(text) : ctx.secrets.seal(text),
-    createdAt,
   }));
-  await ctx.db.insertInto("outgoingMessages").values(rows).execute();
+  await insertMany(ctx.db, "outgoingMessages", rows, { hallId, topic, createdAt: ctx.clock.now() });
   const jobs = rows.map(({ id }) => ({ id }));
   await enqueue(ctx, outgoingQueue, jobs, { priority: urgent ? 1 : 0 });
   return rows.map((row) => row.id);
@@ -68,6 +66,13 @@ export async function retryMessages(ctx: Context, ids: string[]): Promise<string
   await enqueue(ctx, outgoingQueue, retried);
   return retried.map((row) => row.id);
 }
+
+/**
+ * A subquery of the ids of a hall's texts in one of the two rare statuses. Testing ids against it is many times quicker
+ * than joining each to its text.
+ */
+export const messagesThatAre = (status: "queued" | "failed", hallId: string, also = sql`true`) =>
+  sql`(select id from outgoing_messages where hall_id = ${hallId} and status = ${sql.lit(status)} and ${also})`;
 
 /** Records how a message ended. A failure can follow "sent", as a delivery report does, but not the other way round. */
 export function concludeMessage(ctx: Context, id: string, failure: SendFailure | null, detail?: string): Promise<void> {

@@ -27,18 +27,32 @@ type Ledger = ReturnType<typeof ledger>;
 
 export const salesRows = (sales: Ledger) => sales.selectAll("sales").select("halls.deceasedName");
 
+/** The same sales added up, a few rows a batch, as `sales`. */
+export function tallies(db: Database) {
+  const gifts = db
+    .selectFrom("giftTallies")
+    .where("count", ">", 0)
+    .select(["hallId", "createdAt", "settlement", "count", "sum"])
+    .select([sql<SaleKind>`'gifts'::text`.as("kind"), sql<OrderStatus | null>`status`.as("status")]);
+  const addOns = db
+    .selectFrom("addOnSales")
+    .select(["hallId", "createdAt", "settlement", sql<number>`1`.as("count"), sql<number>`price::bigint`.as("sum")])
+    .select(["kind", sql<null>`null`.as("status")]);
+  return db.selectFrom(gifts.unionAll(addOns).as("sales"));
+}
+
 /** Sums that differ in whatever the billing rule looks at, so that the rule itself stays in the domain. */
-export const salesGroups = (sales: Ledger) =>
-  sales
-    .select(({ fn }) => [fn.countAll<number>().as("count"), fn.sum<number>("sales.price").as("sum")])
-    .select([
-      "halls.id as hallId",
-      "halls.deceasedName",
-      "halls.room",
-      "sales.kind",
-      "sales.status",
-      "sales.settlement",
-    ])
-    .groupBy(["halls.id", "sales.kind", "sales.status", "sales.settlement"])
+export function salesGroups(db: Database, sales: ReturnType<typeof tallies>) {
+  const columns = ["hallId", "kind", "status", "settlement"] as const;
+  const groups = sales
+    .select(columns)
+    .select([sql<number>`sum(count)::int`.as("count"), sql<number>`sum(sum)::bigint`.as("sum")])
+    .groupBy(columns);
+  return db
+    .selectFrom(groups.as("groups"))
+    .innerJoin("halls", "halls.id", "groups.hallId")
+    .selectAll("groups")
+    .select(["halls.deceasedName", "halls.room"])
     .orderBy("halls.seq", "desc")
     .execute();
+}

@@ -15,17 +15,15 @@ import {
   settleOrder,
   type Sale,
 } from "@memorial/domain";
+import { sql } from "kysely";
 import { publish } from "../lib/events";
 import { route, type HandlerContext, type UserContext } from "../lib/http";
-import { ledger, salesGroups, salesRows } from "./ledger";
+import { ledger, salesGroups, salesRows, tallies } from "./ledger";
 
-function ownSales({ db, actor }: UserContext, { since, before }: ReturnType<typeof salesPeriod>) {
-  const ownHalls = db.selectFrom("hallMembers").where("userId", "=", actor.userId).where("role", "=", "admin");
-  return ledger(db)
-    .where("sales.hallId", "in", ownHalls.select("hallId"))
-    .where("sales.createdAt", ">=", since)
-    .where("sales.createdAt", "<", before);
-}
+/** A condition on `sales`: made in the period, in a hall that the caller is an admin of. */
+const isOwn = ({ actor }: UserContext, { since, before }: ReturnType<typeof salesPeriod>) => sql<boolean>`
+  sales.created_at >= ${since} and sales.created_at < ${before}
+  and sales.hall_id in (select hall_id from hall_members where user_id = ${actor.userId} and role = 'admin')`;
 
 async function settle(
   ctx: HandlerContext<typeof settleOrder | typeof settleAddOn, "sales.settle">,
@@ -44,16 +42,20 @@ async function settle(
 export const salesRoutes = [
   route(getSales, "admin", async (ctx) => {
     const period = salesPeriod(ctx.query, ctx.clock.now());
-    return reportSales(period, await salesGroups(ownSales(ctx, period)));
+    return reportSales(period, await salesGroups(ctx.db, tallies(ctx.db).where(isOwn(ctx, period))));
   }),
 
   route(listSales, "admin", async (ctx) => {
     const { hallId, cursor, limit } = ctx.query;
-    let sales = ownSales(ctx, salesPeriod(ctx.query, ctx.clock.now()));
+    let sales = ledger(ctx.db).where(isOwn(ctx, salesPeriod(ctx.query, ctx.clock.now())));
     if (hallId) sales = sales.where("sales.hallId", "=", hallId);
-    if (cursor) sales = sales.where("sales.seq", "<", Number(cursor));
+    if (cursor) {
+      const last = ledger(ctx.db).where("sales.seq", "=", Number(cursor)).select("sales.createdAt");
+      sales = sales.where(sql<boolean>`(sales.created_at, sales.seq) < (${last}, ${cursor})`);
+    }
     return pageOf(
       await salesRows(sales)
+        .orderBy("sales.createdAt", "desc")
         .orderBy("sales.seq", "desc")
         .limit(limit + 1)
         .execute(),
@@ -65,7 +67,7 @@ export const salesRoutes = [
   route(settleAddOn, "sales.settle", (ctx) => settle(ctx, "addOnSales")),
 
   route(getHallCharges, "hall.read", async ({ db, hall }) =>
-    addUpCharges(await salesGroups(ledger(db).where("sales.hallId", "=", hall.id))),
+    addUpCharges(await salesGroups(db, tallies(db).where("sales.hallId", "=", hall.id))),
   ),
 
   route(getAddOnPrices, "admin", async ({ db }) => {

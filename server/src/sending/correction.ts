@@ -1,32 +1,55 @@
 import { arrangementsOf, changesSince, type Notice, type Recipient } from "@memorial/domain";
+import { sql } from "kysely";
 import type { HallContext } from "../lib/http";
+import { messagesThatAre } from "../lib/outgoing";
 import type { Batch } from "./dispatch";
 import { sendsOf } from "./rows";
 
-const lastTextsOf = (ctx: HallContext) =>
-  sendsOf(ctx)
-    // An unconfirmed text may have arrived. A correction that failed waits for its retry, not for a second one.
-    .where((is) =>
-      is.or([is("status", "!=", "failed"), is("failure", "=", "unconfirmed"), is("kind", "=", "correction")]),
-    )
-    .distinctOn("phone")
-    .orderBy("phone")
-    .orderBy("noticeSends.seq", "desc")
-    .select(["phone", "name", "batchId"])
-    .execute();
+const byPhone = sql`phone collate "C"`;
 
-/** Everyone whose last text gave a time or a place that has changed since, and the correction for them all. */
-export async function dueCorrection(ctx: HallContext, notice: Notice): Promise<Batch & { recipients: Recipient[] }> {
+/** Each number's last text that counts. An unconfirmed one may have arrived, and a failed correction awaits its retry. */
+function lastTextsOf(ctx: HallContext, correctionIds: string[]) {
+  const lost = messagesThatAre("failed", ctx.hall.id, sql`failure is distinct from 'unconfirmed'`);
+  const texts = sendsOf(ctx)
+    .where("messageId", "is not", null)
+    .where(sql<boolean>`(message_id not in ${lost} or batch_id = any(${correctionIds}))`)
+    .distinctOn(byPhone)
+    .orderBy(byPhone)
+    .orderBy("seq", "desc")
+    .select(["phone", "name", "batchId"]);
+  return ctx.db.selectFrom(texts.as("texts"));
+}
+
+export interface DueCorrection extends Batch {
+  count: number;
+  readRecipients(): Promise<Recipient[]>;
+}
+
+/** The correction for everyone whose last text gave a time or a place that has changed since, if there is anyone. */
+export async function dueCorrection(ctx: HallContext, notice: Notice): Promise<DueCorrection | null> {
   const batches = await ctx.db
     .selectFrom("noticeBatches")
     .where("hallId", "=", ctx.hall.id)
-    .select(["id", "arrangements"])
+    .select(["id", "kind", "arrangements"])
     .execute();
   const now = arrangementsOf(notice);
   const changesOf = new Map(batches.map(({ id, arrangements }) => [id, changesSince(arrangements, now)]));
-  const anyChanged = [...changesOf.values()].some((changes) => changes.length > 0);
-  const lastTold = anyChanged ? await lastTextsOf(ctx) : [];
-  const outdated = lastTold.filter(({ batchId }) => changesOf.get(batchId)?.length);
-  const changed = [...new Set(outdated.flatMap(({ batchId }) => changesOf.get(batchId) ?? []))];
-  return { kind: "correction", sender: { name: "", relation: "" }, changed, recipients: outdated };
+  const outdatedIds = [...changesOf].flatMap(([id, changes]) => (changes.length > 0 ? id : []));
+  if (outdatedIds.length === 0) return null;
+
+  const correctionIds = batches.flatMap(({ id, kind }) => (kind === "correction" ? id : []));
+  const outdated = lastTextsOf(ctx, correctionIds).where("batchId", "=", sql<string>`any(${outdatedIds})`);
+  const groups = await outdated
+    .select(["batchId", sql<number>`count(*)`.as("count")])
+    .groupBy("batchId")
+    .orderBy("batchId")
+    .execute();
+  if (groups.length === 0) return null;
+  return {
+    kind: "correction",
+    sender: { name: "", relation: "" },
+    changed: [...new Set(groups.flatMap(({ batchId }) => changesOf.get(batchId) ?? []))],
+    count: groups.reduce((sum, { count }) => sum + count, 0),
+    readRecipients: () => outdated.select(["phone", "name"]).execute(),
+  };
 }

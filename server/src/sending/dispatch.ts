@@ -2,7 +2,6 @@ import {
   arrangementsOf,
   correctionText,
   DAY_MS,
-  isReachable,
   LIMITS,
   noticeText,
   refusalToSend,
@@ -16,6 +15,7 @@ import {
 import { sql } from "kysely";
 import { randomUUID } from "node:crypto";
 import { spend } from "../lib/allowance";
+import { insertMany } from "../lib/database";
 import { publish } from "../lib/events";
 import type { HallContext } from "../lib/http";
 import { queueMessages } from "../lib/outgoing";
@@ -28,8 +28,6 @@ export const HALL_CEILING = {
   most: LIMITS.noticeTextsAHall,
   windowMs: LIMITS.noticeTextDays * DAY_MS,
 };
-// One statement takes at most 65,535 parameters.
-const ROWS_A_STATEMENT = 2000;
 
 export interface Batch {
   kind: NoticeSend["kind"];
@@ -94,25 +92,19 @@ export async function dispatch(
 
   const sends = recipients.map(({ phone, name }) => ({
     id: randomUUID(),
-    noticeId: notice.id,
     phone,
     name: name || null,
+    error: explainNumber(phone, ctx.language),
   }));
-  for (let start = 0; start < sends.length; start += ROWS_A_STATEMENT) {
-    const some = sends.slice(start, start + ROWS_A_STATEMENT);
-    const reachable = some.filter(isReachable);
-    const messages = reachable.map(({ phone }) => ({ to: phone, text }));
-    const messageIds = await queueMessages(ctx, messages, { hallId, topic: "sends" });
-    const messageOf = new Map(reachable.map((send, index) => [send, messageIds[index]]));
-    const rows = some.map((send) => ({ ...send, hallId, batchId, messageId: messageOf.get(send) }));
-    // The list shows the newest first, and should read in the order that it was given.
-    await ctx.db.insertInto("noticeSends").values(rows.reverse()).execute();
-  }
+  const reachable = sends.filter(({ error }) => !error);
+  const messages = reachable.map(({ phone }) => ({ to: phone, text }));
+  const messageIds = await queueMessages(ctx, messages, { hallId, topic: "sends" });
+  const messageOf = new Map(reachable.map(({ id }, index) => [id, messageIds[index]]));
+  const rows = sends.map(({ id, phone, name }) => ({ id, phone, name, messageId: messageOf.get(id) }));
+  // The list shows the newest first, and should read in the order that it was given.
+  await insertMany(ctx.db, "noticeSends", rows.reverse(), { hallId, noticeId: notice.id, batchId });
   await publish(ctx, { hallId, topic: "sends" });
 
-  return sends.map((send) => {
-    const error = explainNumber(send.phone, ctx.language);
-    const status = error ? "invalid" : "queued";
-    return { ...send, kind: batch.kind, senderName: batch.sender.name, status, error, sentAt: null };
-  });
+  const shared = { noticeId: notice.id, kind: batch.kind, senderName: batch.sender.name, sentAt: null };
+  return sends.map((send) => ({ ...send, ...shared, status: send.error ? "invalid" : "queued" }));
 }

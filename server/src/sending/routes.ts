@@ -23,7 +23,7 @@ import { sameSecret } from "../lib/secrets";
 import { readNotice } from "../notice";
 import { dueCorrection } from "./correction";
 import { dispatch, lockPublishedNotice, spendTexts, textOf } from "./dispatch";
-import { latestSendsOf, noticeSendOf, statusColumn } from "./rows";
+import { noticeSendOf, readLatestSends } from "./rows";
 import { readCaller, remember, settleSender } from "./sender";
 import { readSummary } from "./summary";
 
@@ -38,12 +38,8 @@ export const sendingRoutes = [
   }),
 
   route(listNoticeSends, "hall.read", async (ctx) => {
-    const { status, cursor, limit } = ctx.query;
-    const rows = await latestSendsOf(ctx)
-      .$if(status !== undefined, (sends) => sends.where(statusColumn, "=", status ?? "sent"))
-      .$if(cursor !== undefined, (sends) => sends.where("noticeSends.seq", "<", Number(cursor)))
-      .limit(limit + 1)
-      .execute();
+    const { limit } = ctx.query;
+    const rows = await readLatestSends(ctx, { ...ctx.query, limit: limit + 1 });
     return pageOf(
       rows.map((row) => noticeSendOf(row, ctx.language)),
       limit,
@@ -53,8 +49,7 @@ export const sendingRoutes = [
   // The text is written afresh, under its first sender's name: the old one may hold a stale time or link.
   route(retryNoticeSends, "notice.send", async (ctx) => {
     const notice = await lockPublishedNotice(ctx);
-    const failed = await latestSendsOf(ctx).where("status", "=", "failed").execute();
-    const wanted = failed.filter(({ id }) => ctx.body.sendIds?.includes(id) ?? true);
+    const wanted = await readLatestSends(ctx, { status: "failed", ids: ctx.body.sendIds });
     const retried: NoticeSend[] = [];
     for (const [batchId, batch] of new Map(wanted.map((send) => [send.batchId, send]))) {
       const recipients = wanted.filter((send) => send.batchId === batchId);
@@ -80,15 +75,15 @@ export const sendingRoutes = [
   route(getCorrectionOffer, "hall.read", async (ctx) => {
     const notice = await readNotice(ctx, ctx.hall.id);
     const due = notice.state === "published" ? await dueCorrection(ctx, notice) : null;
-    if (!due?.recipients.length) return { count: 0, changed: [], text: null };
-    return { count: due.recipients.length, changed: due.changed, text: await textOf(ctx, notice, due) };
+    if (!due) return { count: 0, changed: [], text: null };
+    return { count: due.count, changed: due.changed, text: await textOf(ctx, notice, due) };
   }),
 
   route(sendCorrection, "notice.send", async (ctx) => {
     const notice = await lockPublishedNotice(ctx);
     const due = await dueCorrection(ctx, notice);
-    if (due.recipients.length === 0) throw noCorrectionDue();
-    return wholeList(await dispatch(ctx, notice, { ...ctx.body, ...due }));
+    if (!due) throw noCorrectionDue();
+    return wholeList(await dispatch(ctx, notice, { ...ctx.body, ...due, recipients: await due.readRecipients() }));
   }),
 
   // Kannel reports only by GET. The address is known to it alone, and a repeat changes nothing.

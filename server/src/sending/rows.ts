@@ -9,23 +9,40 @@ import {
 } from "@memorial/domain";
 import { sql } from "kysely";
 import type { HallContext } from "../lib/http";
+import { messagesThatAre } from "../lib/outgoing";
 
-export const statusColumn = sql<NoticeSendStatus>`coalesce(outgoing_messages.status, 'invalid')`;
+export const statusOfSend = ({ hall }: HallContext) => sql<NoticeSendStatus>`case
+  when message_id is null then 'invalid'
+  when message_id in ${messagesThatAre("queued", hall.id)} then 'queued'
+  when message_id in ${messagesThatAre("failed", hall.id)} then 'failed'
+  else 'sent' end`;
 
-export const sendsOf = ({ db, hall }: HallContext) =>
-  db
-    .selectFrom("noticeSends")
-    .innerJoin("noticeBatches", "noticeBatches.id", "noticeSends.batchId")
-    .leftJoin("outgoingMessages", "outgoingMessages.id", "noticeSends.messageId")
-    .where("noticeSends.hallId", "=", hall.id);
+export const sendsOf = ({ db, hall }: HallContext) => db.selectFrom("noticeSends").where("hallId", "=", hall.id);
 
-export const latestSendsOf = (ctx: HallContext) =>
-  sendsOf(ctx)
-    .where("latest", "=", true)
-    .select(["noticeSends.id", "noticeSends.seq", "noticeId", "batchId", "phone", "name", "kind", "sender", "changed"])
-    .select(["failure", "failureDetail", "sentAt", statusColumn.as("status")])
-    .orderBy("noticeSends.seq", "desc");
-type SendRow = Awaited<ReturnType<ReturnType<typeof latestSendsOf>["executeTakeFirstOrThrow"]>>;
+interface Choice {
+  status?: NoticeSendStatus;
+  ids?: string[];
+  cursor?: string;
+  limit?: number;
+}
+
+/** Each number's latest send, newest first. They are chosen before they are joined, whatever the planner believes. */
+export function readLatestSends(ctx: HallContext, { status, ids, cursor, limit }: Choice) {
+  let sends = sendsOf(ctx).where("latest", "=", true).selectAll().orderBy("seq", "desc");
+  if (status) sends = sends.where(statusOfSend(ctx), "=", status);
+  if (ids) sends = sends.where("id", "=", sql<string>`any(${ids})`);
+  if (cursor) sends = sends.where("seq", "<", Number(cursor));
+  if (limit) sends = sends.limit(limit);
+  return ctx.db
+    .selectFrom(sends.as("sends"))
+    .innerJoin("noticeBatches", "noticeBatches.id", "batchId")
+    .leftJoin("outgoingMessages", "outgoingMessages.id", "messageId")
+    .select(["sends.id", "seq", "noticeId", "batchId", "phone", "name", "kind", "sender", "changed"])
+    .select(["failure", "failureDetail", "sentAt", sql<NoticeSendStatus>`coalesce(status, 'invalid')`.as("status")])
+    .orderBy("seq", "desc")
+    .execute();
+}
+type SendRow = Awaited<ReturnType<typeof readLatestSends>>[number];
 
 export function explainFailure(
   { failure, failureDetail }: { failure: SendFailure | null; failureDetail: string | null },

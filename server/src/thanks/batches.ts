@@ -18,12 +18,13 @@ import {
 import { randomUUID } from "node:crypto";
 import { spend } from "../lib/allowance";
 import type { Context } from "../lib/context";
+import { insertMany } from "../lib/database";
 import { publish } from "../lib/events";
 import { recordDeed } from "../lib/history";
 import type { HallContext } from "../lib/http";
 import { sha256 } from "../lib/secrets";
 import { readNotice } from "../notice";
-import { guestRecords } from "./basis";
+import { recordsBehind } from "./basis";
 import { cardTokenOf, queueLetters } from "./letters";
 
 // The funeral home pays for every text, and a card with no gift costs the family nothing.
@@ -50,7 +51,7 @@ function deedOf(count: number, total: number, gift: { name: string } | null): Wo
 export async function sendBatch(ctx: HallContext, request: NewGiftBatch): Promise<GiftBatch> {
   const { db, hall, actor } = ctx;
   const hallId = hall.id;
-  const addressees = addresseesOf(request.recipients, await guestRecords(ctx, hallId).execute());
+  const addressees = addresseesOf(request.recipients, await recordsBehind(ctx, hallId, request.recipients));
   const recipients = addressees.filter(({ problem }) => !problem);
   const count = recipients.length;
   const refusal = batchSizeRefusal(count);
@@ -76,7 +77,7 @@ export async function sendBatch(ctx: HallContext, request: NewGiftBatch): Promis
   const people = recipients.map(({ phone, name: recipientName, condolenceId, came }) => ({
     cardId: randomUUID(),
     came,
-    row: { hallId, batchId: batch.id, phone, recipientName, condolenceId },
+    row: { phone, recipientName, condolenceId },
   }));
   const shared = { ...batch, deceasedName, status, itemName: gift?.name ?? null };
   const letters = people.map(({ cardId, came, row }) => ({ ...shared, ...row, id: cardId, came }));
@@ -88,13 +89,13 @@ export async function sendBatch(ctx: HallContext, request: NewGiftBatch): Promis
     tokenHash: sha256(cardTokenOf(ctx, id)),
     messageId: messageIds[index]!,
   }));
-  await db.insertInto("thankYouCards").values(cards).execute();
+  await insertMany(db, "thankYouCards", cards, { hallId, batchId: batch.id });
 
   if (gift) {
     const { id: itemId, name: itemName, price } = gift;
     const order = { itemId, itemName, price, status, history: JSON.stringify(history), createdAt: now };
-    const orders = people.map(({ cardId, row }) => ({ ...order, ...row, cardId }));
-    await db.insertInto("giftOrders").values(orders).execute();
+    const orders = people.map(({ cardId, row }) => ({ ...row, cardId }));
+    await insertMany(db, "giftOrders", orders, { ...order, hallId, batchId: batch.id });
   }
 
   await recordDeed(ctx, { hallId, userId: actor.userId, subject: "gifts", summary: deedOf(count, total, gift) });

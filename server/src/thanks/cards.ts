@@ -1,5 +1,6 @@
 import {
   listSentCards,
+  normalisePhone,
   numberErased,
   pageOf,
   resendCard,
@@ -13,45 +14,38 @@ import type { Context } from "../lib/context";
 import { containing } from "../lib/database";
 import { publish } from "../lib/events";
 import { route } from "../lib/http";
+import { messagesThatAre } from "../lib/outgoing";
 import { writeAgain } from "./letters";
 
-/** Finds a search's words in the name, or its digits in the number, of a query's `cards`. */
-export function recipientMatches(words: string) {
-  const digits = words.normalize("NFKC").replace(/[\s.-]/g, "") || words;
-  return sql<boolean>`(cards.recipient_name ilike ${containing(words)} or cards.phone like ${containing(digits)})`;
+/** Finds a search's words in the name, or its digits in the number, of a query's `cards` or `orders`. */
+export function recipientMatches(table: "cards" | "orders", words: string) {
+  const digits = normalisePhone(words) ?? (words.normalize("NFKC").replace(/[\s.-]/g, "") || words);
+  const [name, phone] = [sql.ref(`${table}.recipientName`), sql.ref(`${table}.phone`)];
+  return sql<boolean>`(${name} ilike ${containing(words)} or ${phone} like ${containing(digits)})`;
 }
 
 export const textErrorOf = ({ failure }: { failure: SendFailure | null }, language: Language) =>
   failure && SEND_FAILURES[failure][language];
 
-/** A failed text that can be sent again, in a query of `cards` and their `messages`. */
-export const awaitsResending = sql<boolean>`(messages.status = 'failed' and cards.phone is not null)`;
+/** A failed text that can be sent again, in a query of a hall's `cards`. The coalesce keeps it from becoming a join. */
+export const awaitsResending = (hallId: string) =>
+  sql<boolean>`coalesce(cards.phone is not null and cards.message_id in ${messagesThatAre("failed", hallId)})`;
 
-export const sentCards = ({ db }: Context) =>
+const sentCardRows = ({ db }: Context) =>
   db
     .selectFrom("thankYouCards as cards")
     .innerJoin("outgoingMessages as messages", "messages.id", "cards.messageId")
-    .leftJoin("giftOrders as orders", "orders.cardId", "cards.id");
-
-const sentCardRows = (ctx: Context) =>
-  sentCards(ctx).select([
-    "cards.id",
-    "cards.seq",
-    "cards.recipientName",
-    "cards.phone",
-    "orders.id as orderId",
-    "messages.createdAt",
-    "messages.status as textStatus",
-    "messages.failure",
-  ]);
+    .leftJoin("giftOrders as orders", "orders.cardId", "cards.id")
+    .select(["cards.id", "cards.seq", "cards.recipientName", "cards.phone", "orders.id as orderId"])
+    .select(["messages.createdAt", "messages.status as textStatus", "messages.failure"]);
 
 export const cardRoutes = [
   route(listSentCards, "hall.read", async (ctx) => {
     const { only, q, cursor, limit } = ctx.query;
     let cards = sentCardRows(ctx).where("cards.hallId", "=", ctx.hall.id);
     if (only === "without_gift") cards = cards.where("orders.id", "is", null);
-    if (only === "failed") cards = cards.where(awaitsResending);
-    if (q) cards = cards.where(recipientMatches(q));
+    if (only === "failed") cards = cards.where(awaitsResending(ctx.hall.id));
+    if (q) cards = cards.where(recipientMatches("cards", q));
     if (cursor) cards = cards.where("cards.seq", "<", Number(cursor));
     const rows = await cards
       .orderBy("cards.seq", "desc")

@@ -2,7 +2,7 @@ import type { Context } from "../lib/context";
 import { publish } from "../lib/events";
 
 /**
- * Erases a guest's number from a hall's cards, orders and their texts, with the address of any order that has ended. An
+ * Erases a guest's number from a hall's cards and orders, with the address of any order that has ended. An
  * order under way goes on, since its link still works.
  */
 export async function eraseNumberFromThanks(ctx: Context, hallId: string, phone: string): Promise<void> {
@@ -12,13 +12,5 @@ export async function eraseNumberFromThanks(ctx: Context, hallId: string, phone:
   await orders.set({ phone: "" }).execute();
   const cards = db.updateTable("thankYouCards").where("hallId", "=", hallId).where("phone", "=", phone);
   await cards.set({ phone: null }).execute();
-
-  const texts = db
-    .updateTable("outgoingMessages")
-    .where("hallId", "=", hallId)
-    .where("topic", "=", "orders")
-    .where("recipient", "=", phone);
-  await texts.where("status", "=", "queued").set({ status: "failed" }).execute();
-  await texts.set({ recipient: "", failureDetail: null }).execute();
   await publish(ctx, { hallId, topic: "orders" });
 }

@@ -7,7 +7,7 @@ import { cardRoutes } from "./cards";
 import { catalogueRoutes } from "./catalogue";
 import { pictureRoute } from "./pictures";
 
-export { awaitsResending, recipientMatches, sentCards, textErrorOf } from "./cards";
+export { awaitsResending, recipientMatches, textErrorOf } from "./cards";
 export { eraseNumberFromThanks } from "./erase";
 export { cardRows, letterOf, writeAgain } from "./letters";
 export { cardPictureUrl, giftPictureUrl } from "./pictures";

@@ -2,12 +2,11 @@ import {
   addressDeadline,
   CARD_TOKEN_CHARACTERS,
   cardLink,
-  carrierText,
   greetingFor,
-  textTooLong,
   type FuneralHome,
   type Letter,
 } from "@memorial/domain";
+import { sql } from "kysely";
 import type { Context } from "../lib/context";
 import { queueMessages } from "../lib/outgoing";
 import { readFuneralHome } from "../settings";
@@ -53,9 +52,7 @@ export async function queueLetters(
   const funeralHome = await readFuneralHome(ctx);
   const messages = cards.map((card) => {
     const link = cardLink(ctx.settings.publicUrl, cardTokenOf(ctx, card.id));
-    const { text, bytes, fits } = carrierText(compose(letterOf(card, funeralHome), link));
-    if (!fits) throw textTooLong(bytes);
-    return { to: card.phone, text };
+    return { to: card.phone, text: compose(letterOf(card, funeralHome), link) };
   });
   return queueMessages(ctx, messages, { hallId, topic: "orders" });
 }
@@ -64,12 +61,12 @@ export async function queueLetters(
 export async function writeAgain(ctx: Context, hallId: string, cardIds: string[], compose: Compose): Promise<void> {
   if (cardIds.length === 0) return;
   const cards = await cardRows(ctx)
-    .where("cards.id", "in", cardIds)
+    .where("cards.id", "=", sql<string>`any(${cardIds})`)
     .where("cards.phone", "is not", null)
     .$narrowType<{ phone: string }>()
     .execute();
   const messageIds = await queueLetters(ctx, hallId, cards, compose);
-  for (const [index, { id }] of cards.entries()) {
-    await ctx.db.updateTable("thankYouCards").set({ messageId: messageIds[index] }).where("id", "=", id).execute();
-  }
+  await sql`update thank_you_cards set message_id = text.id
+    from unnest(${cards.map(({ id }) => id)}::uuid[], ${messageIds}::uuid[]) text (card_id, id)
+    where thank_you_cards.id = card_id`.execute(ctx.db);
 }

@@ -2,7 +2,6 @@ import { DAY_MS } from "@memorial/domain";
 import { expect, test } from "vitest";
 import { retentionQueue } from "../../src/deliveries/retention";
 import { concludeMessage } from "../../src/lib/outgoing";
-import { eraseNumberFromThanks } from "../../src/thanks";
 import { serverForThisFile } from "../support";
 import { ADDRESS, batchFor, giftsOn, numbers } from "./gifts";
 
@@ -58,7 +57,8 @@ test("an erased number is gone from cards, orders and texts, and so is an ended 
   const funeral = await server.newHall();
   const [ended, underWay] = [await orderToShip(funeral), await orderToShip(funeral)];
   await ended.report("delivered");
-  for (const { phone } of [ended, underWay]) await eraseNumberFromThanks(services, funeral.hall.id, phone);
+  for (const { phone } of [ended, underWay])
+    await funeral.family.post(`/halls/${funeral.hall.id}/erased-numbers`, { phone });
 
   const tables = ["giftOrders", "thankYouCards", "outgoingMessages"];
   const stored = JSON.stringify(await Promise.all(tables.map((table) => db.selectFrom(table).selectAll().execute())));

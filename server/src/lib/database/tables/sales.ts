@@ -1,4 +1,4 @@
-import type { AddOn, Settlement } from "@memorial/domain";
+import type { AddOn, OrderStatus, Settlement } from "@memorial/domain";
 import type { Generated, GeneratedAlways } from "kysely";
 import type { Instant } from "./columns";
 
@@ -12,5 +12,14 @@ export interface SalesTables {
     price: number;
     settlement: Generated<Settlement>;
     createdAt: Instant;
+  };
+  /** Written by triggers alone. A change to an order shows here once it has been committed. */
+  giftTallies: {
+    createdAt: Instant;
+    hallId: string;
+    status: OrderStatus;
+    settlement: Settlement;
+    count: number;
+    sum: number;
   };
 }
