@@ -18,7 +18,7 @@ const SENTENCES = [
 ];
 
 /** The nth of an endless run of fictional records, the same on every run. */
-function sampleRecord(n: number, kind: "message" | "inperson") {
+export function sampleRecord(n: number, kind: "message" | "inperson") {
   const pick = <Item>(items: Item[], salt: number) =>
     items[Math.floor(Math.abs(Math.sin(n * 12.9898 + salt * 78.233)) * 43758.5453) % items.length] as Item;
   const sentences = Array.from({ length: pick([1, 2, 2, 3, 4, 6], 0) }, (_, index) => pick(SENTENCES, 5 + index));
