@@ -44,6 +44,7 @@ export const LIMITS = {
   jsonBodyBytes: 512 * 1024,
   writesAMinute: 12_000,
   pageSize: { usual: 50, max: 300 },
+  briefPageSize: 1000,
   signInCodeMs: 10 * MINUTE,
   signInTries: 5,
   signInLockMs: 15 * MINUTE,

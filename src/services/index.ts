@@ -7,6 +7,7 @@ export { isOnline, useOnline } from "./connection";
 export { reportError } from "./crash-reports";
 export { onEditSaved, queueEdit, useEdits, useEditSaved, useUnsavedEditCount, type EditOf } from "./edit-queue";
 export { dismissEdit } from "./edit-store";
+export { everyPage } from "./every-page";
 export { addressOf, downloadAndShare, upload } from "./files";
 export { getResource, setResource, useInstallation, useList, useResource } from "./queries";
 export { absoluteUrl, SERVER_URL } from "./server-address";

@@ -27,7 +27,12 @@ function settingsOf({ scope: _scope, offline, keepPrevious, ...rest }: ReadOptio
   };
 }
 
-export function useResource<E extends Endpoint>(endpoint: E, request: RequestOf<E>, options: ReadOptions) {
+/** `queryFn` replaces the one call, where the answer is put together from several. */
+export function useResource<E extends Endpoint>(
+  endpoint: E,
+  request: RequestOf<E>,
+  options: ReadOptions & { queryFn?: (reading: { signal: AbortSignal }) => Promise<ResponseOf<E>> },
+) {
   return useQuery<ResponseOf<E>>({
     queryKey: resourceKey(endpoint, request, options.scope),
     queryFn: ({ signal }) => call(endpoint, request, { signal }),

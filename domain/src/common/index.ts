@@ -1,4 +1,5 @@
 export * from "./endpoint";
+export * from "./group";
 export * from "./list";
 export * from "./live-event";
 export * from "./money";

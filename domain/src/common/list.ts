@@ -14,6 +14,12 @@ export const listQuerySchema = z.object({
 });
 export type ListQuery = z.output<typeof listQuerySchema>;
 
+/** The query of a list of brief rows, whose pages are larger. With no limit, it comes whole. */
+export const briefListQuerySchema = listQuerySchema.extend({
+  limit: z.coerce.number<number>().int().min(1).max(LIMITS.briefPageSize).optional(),
+});
+export type BriefListQuery = z.output<typeof briefListQuerySchema>;
+
 export const searchSchema = line(LIMITS.searchCharacters).optional();
 
 export const listOf = <Item extends z.ZodType>(item: Item) =>

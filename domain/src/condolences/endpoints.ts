@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { doneSchema, endpoint, listOf, listQuerySchema, searchSchema } from "../common";
+import { briefListQuerySchema, doneSchema, endpoint, listOf, listQuerySchema, searchSchema } from "../common";
 import { LIMITS } from "../limits";
 import { phoneSchema } from "../recipients";
 import {
@@ -33,8 +33,8 @@ export const listCondolences = endpoint({
 export const listGuestsToThank = endpoint({
   method: "GET",
   path: "/halls/:id/condolences/guests",
-  summary: "Every record that matches, in brief and in one page, oldest first",
-  query: filterSchema,
+  summary: "Every record that matches, in brief, oldest first. With no `limit`, in one page",
+  query: briefListQuerySchema.extend(filterSchema.shape),
   response: listOf(guestToThankSchema),
 });
 

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { endpoint, listOf, listQuerySchema, searchSchema } from "../common";
+import { briefListQuerySchema, endpoint, listOf, listQuerySchema, searchSchema } from "../common";
 import { giftBatchSchema, newGiftBatchSchema, sentCardSchema } from "./batch";
 import { giftItemFormSchema, giftItemSchema } from "./catalogue";
 import { thanksBasisSchema } from "./guests";
@@ -47,7 +47,13 @@ export const setGiftPicture = endpoint({
 export const getThanksBasis = endpoint({
   method: "GET",
   path: "/halls/:id/thanks",
-  summary: "The hall's guests, who has been thanked, and the facts that a card states",
+  summary: "The hall's guests, who has been thanked, and the facts that a card states. With no `limit`, in one page",
+  query: briefListQuerySchema.extend({
+    cursor: z
+      .string()
+      .regex(/^\d{1,15}(-\d{1,15}){2}$/)
+      .optional(),
+  }),
   response: thanksBasisSchema,
 });
 

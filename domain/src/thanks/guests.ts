@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { groupBy } from "../common";
 import { condolenceSchema } from "../condolences/condolence";
 import { faithSchema } from "../notice/faith";
 import { normalisePhone } from "../recipients/phone";
@@ -28,6 +29,8 @@ export const thanksBasisSchema = z.object({
   thanked: z.array(
     z.object({ phone: z.string().nullable(), condolenceId: z.string().nullable(), withGift: z.boolean() }),
   ),
+  /** Leads to more of the three lists above. */
+  nextCursor: z.string().nullish(),
 });
 export type ThanksBasis = z.infer<typeof thanksBasisSchema>;
 
@@ -51,15 +54,6 @@ export interface Addressee<Entry = ThanksEntry> {
   phoneFromGuest: boolean;
   /** The entries that were merged into this person. */
   entries: Entry[];
-}
-
-function groupBy<Item, Key>(items: Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
-  }
-  return groups;
 }
 
 /** One addressee a number, in the order chosen, completed from the hall's records. */

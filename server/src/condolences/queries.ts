@@ -2,6 +2,7 @@ import {
   notFound,
   pageOf,
   searchTermsOf,
+  type BriefListQuery,
   type Condolence,
   type CondolenceFilter,
   type CondolenceSummary,
@@ -17,8 +18,8 @@ import { containing } from "../lib/database/like";
 
 type Reader = Pick<Context, "db">;
 
-const GUEST_COLUMNS = ["id", "kind", "name", "phone", "phoneFromGuest"] as const;
-const OTHER_COLUMNS = ["seq", "hallId", "relation", "body", "byGuest", "hidden", "familyOnly", "createdAt"] as const;
+const GUEST_COLUMNS = ["id", "seq", "kind", "name", "phone", "phoneFromGuest"] as const;
+const OTHER_COLUMNS = ["hallId", "relation", "body", "byGuest", "hidden", "familyOnly", "createdAt"] as const;
 
 /** Each set of the hall's cards is read once, where a look-up for each record would take ten times as long. */
 const thankedIn = (hallId: string) => sql<boolean>`coalesce(
@@ -68,8 +69,18 @@ export async function pageOfCondolences(
 export const readWholeRecord = (ctx: Reader, hallId: string): Promise<Condolence[]> =>
   recordsMatching(ctx, hallId).orderBy("seq").execute();
 
-export const readGuests = (ctx: Reader, hallId: string, filter: CondolenceFilter): Promise<GuestToThank[]> =>
-  guestsMatching(ctx, hallId, filter).orderBy("seq").execute();
+export async function pageOfGuests(
+  ctx: Reader,
+  hallId: string,
+  { limit, cursor, ...filter }: BriefListQuery & CondolenceFilter,
+): Promise<List<GuestToThank>> {
+  const rows = await guestsMatching(ctx, hallId, filter)
+    .where("seq", ">", Number(cursor ?? 0))
+    .orderBy("seq")
+    .limit(limit ? limit + 1 : null)
+    .execute();
+  return pageOf(rows, limit ?? Infinity);
+}
 
 export function summariseCondolences({ db }: Reader, hallId: string, userId: string): Promise<CondolenceSummary> {
   const tallyOf = (tab: CondolenceTab) => {

@@ -8,7 +8,6 @@ import {
   listGuestsToThank,
   markCondolencesSeen,
   refusalForChanges,
-  wholeList,
   type NewVisit,
 } from "@memorial/domain";
 import { sql } from "kysely";
@@ -17,7 +16,7 @@ import { insertMany } from "../lib/database";
 import { publish } from "../lib/events";
 import { recordDeed } from "../lib/history";
 import { route, type HallContext } from "../lib/http";
-import { pageOfCondolences, readCondolence, readGuests, summariseCondolences } from "./queries";
+import { pageOfCondolences, pageOfGuests, readCondolence, summariseCondolences } from "./queries";
 
 // Room for the longest list that may be pasted, with notes.
 const VISIT_LIST_BYTES = 2 * 1024 * 1024;
@@ -33,7 +32,7 @@ async function recordVisits(ctx: HallContext, visits: NewVisit[]): Promise<strin
 export const recordRoutes = [
   route(listCondolences, "hall.read", (ctx) => pageOfCondolences(ctx, ctx.hall.id, ctx.query)),
 
-  route(listGuestsToThank, "hall.read", async (ctx) => wholeList(await readGuests(ctx, ctx.hall.id, ctx.query))),
+  route(listGuestsToThank, "hall.read", (ctx) => pageOfGuests(ctx, ctx.hall.id, ctx.query)),
 
   route(getCondolenceSummary, "hall.read", (ctx) => summariseCondolences(ctx, ctx.hall.id, ctx.actor.userId)),
 

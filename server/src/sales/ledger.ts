@@ -42,17 +42,11 @@ export function tallies(db: Database) {
 }
 
 /** Sums that differ in whatever the billing rule looks at, so that the rule itself stays in the domain. */
-export function salesGroups(db: Database, sales: ReturnType<typeof tallies>) {
+export function salesGroups(sales: ReturnType<typeof tallies>) {
   const columns = ["hallId", "kind", "status", "settlement"] as const;
-  const groups = sales
+  return sales
     .select(columns)
     .select([sql<number>`sum(count)::int`.as("count"), sql<number>`sum(sum)::bigint`.as("sum")])
-    .groupBy(columns);
-  return db
-    .selectFrom(groups.as("groups"))
-    .innerJoin("halls", "halls.id", "groups.hallId")
-    .selectAll("groups")
-    .select(["halls.deceasedName", "halls.room"])
-    .orderBy("halls.seq", "desc")
+    .groupBy(columns)
     .execute();
 }

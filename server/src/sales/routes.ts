@@ -5,6 +5,7 @@ import {
   getAddOnPrices,
   getHallCharges,
   getSales,
+  groupBy,
   listSales,
   pageOf,
   refusalToSettle,
@@ -20,10 +21,30 @@ import { publish } from "../lib/events";
 import { route, type HandlerContext, type UserContext } from "../lib/http";
 import { ledger, salesGroups, salesRows, tallies } from "./ledger";
 
-/** A condition on `sales`: made in the period, in a hall that the caller is an admin of. */
-const isOwn = ({ actor }: UserContext, { since, before }: ReturnType<typeof salesPeriod>) => sql<boolean>`
-  sales.created_at >= ${since} and sales.created_at < ${before}
-  and sales.hall_id in (select hall_id from hall_members where user_id = ${actor.userId} and role = 'admin')`;
+type Period = ReturnType<typeof salesPeriod>;
+
+const isWithin = ({ since, before }: Period) =>
+  sql<boolean>`sales.created_at >= ${since} and sales.created_at < ${before}`;
+
+const ownHallIds = ({ db, actor }: UserContext) =>
+  db.selectFrom("hallMembers").where("userId", "=", actor.userId).where("role", "=", "admin").select("hallId");
+
+/** The sums and the halls are read side by side, and joined here: joining every tally takes twice as long. */
+async function ownGroups(ctx: UserContext, period: Period) {
+  const sales = tallies(ctx.db).where(isWithin(period));
+  const [groups, halls] = await Promise.all([
+    salesGroups(sales),
+    ctx.db
+      .selectFrom(sales.select("hallId").distinct().as("selling"))
+      .innerJoin("halls", "halls.id", "selling.hallId")
+      .where("halls.id", "in", ownHallIds(ctx))
+      .select(["halls.id", "deceasedName", "room"])
+      .orderBy("halls.seq", "desc")
+      .execute(),
+  ]);
+  const byHall = groupBy(groups, (group) => group.hallId);
+  return halls.flatMap(({ id, ...hall }) => byHall.get(id)?.map((group) => Object.assign(group, hall)) ?? []);
+}
 
 async function settle(
   ctx: HandlerContext<typeof settleOrder | typeof settleAddOn, "sales.settle">,
@@ -42,12 +63,14 @@ async function settle(
 export const salesRoutes = [
   route(getSales, "admin", async (ctx) => {
     const period = salesPeriod(ctx.query, ctx.clock.now());
-    return reportSales(period, await salesGroups(ctx.db, tallies(ctx.db).where(isOwn(ctx, period))));
+    return reportSales(period, await ownGroups(ctx, period));
   }),
 
   route(listSales, "admin", async (ctx) => {
     const { hallId, cursor, limit } = ctx.query;
-    let sales = ledger(ctx.db).where(isOwn(ctx, salesPeriod(ctx.query, ctx.clock.now())));
+    let sales = ledger(ctx.db)
+      .where(isWithin(salesPeriod(ctx.query, ctx.clock.now())))
+      .where("sales.hallId", "in", ownHallIds(ctx));
     if (hallId) sales = sales.where("sales.hallId", "=", hallId);
     if (cursor) {
       const last = ledger(ctx.db).where("sales.seq", "=", Number(cursor)).select("sales.createdAt");
@@ -67,7 +90,7 @@ export const salesRoutes = [
   route(settleAddOn, "sales.settle", (ctx) => settle(ctx, "addOnSales")),
 
   route(getHallCharges, "hall.read", async ({ db, hall }) =>
-    addUpCharges(await salesGroups(db, tallies(db).where("sales.hallId", "=", hall.id))),
+    addUpCharges(await salesGroups(tallies(db).where("sales.hallId", "=", hall.id))),
   ),
 
   route(getAddOnPrices, "admin", async ({ db }) => {

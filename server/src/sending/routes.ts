@@ -3,6 +3,7 @@ import {
   forbidden,
   getCorrectionOffer,
   getSendingSummary,
+  groupBy,
   listNoticeSends,
   mergeRecipients,
   noCorrectionDue,
@@ -51,10 +52,8 @@ export const sendingRoutes = [
     const notice = await lockPublishedNotice(ctx);
     const wanted = await readLatestSends(ctx, { status: "failed", ids: ctx.body.sendIds });
     const retried: NoticeSend[] = [];
-    for (const [batchId, batch] of new Map(wanted.map((send) => [send.batchId, send]))) {
-      const recipients = wanted.filter((send) => send.batchId === batchId);
-      retried.push(...(await dispatch(ctx, notice, { ...batch, recipients })));
-    }
+    for (const recipients of groupBy(wanted, (send) => send.batchId).values())
+      retried.push(...(await dispatch(ctx, notice, { ...recipients[0]!, recipients })));
     return wholeList(retried);
   }),
 

@@ -14,7 +14,7 @@ export { cardPictureUrl, giftPictureUrl } from "./pictures";
 
 export const thanksFeature: Feature = {
   routes: [
-    route(getThanksBasis, "hall.read", (ctx) => readThanksBasis(ctx, ctx.hall.id)),
+    route(getThanksBasis, "hall.read", (ctx) => readThanksBasis(ctx, ctx.hall.id, ctx.query)),
     route(createGiftBatch, "thanks.send", (ctx) => sendBatch(ctx, ctx.body), {
       bodyIds: ({ recipients }) => ({ condolences: recipients.map(({ condolenceId }) => condolenceId) }),
     }),

@@ -1,4 +1,4 @@
-import { condolenceTabSchema, listGuestsToThank, type CondolenceTab } from "@memorial/domain";
+import { condolenceTabSchema, type CondolenceTab } from "@memorial/domain";
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -18,11 +18,11 @@ import {
   type EmptyStateProps,
 } from "@/components";
 import { openThanksWith } from "@/features/thanks";
-import { call, refresh, useOnline, useTask } from "@/services";
+import { refresh, useOnline, useTask } from "@/services";
 import { useHall } from "@/state";
 import { AddVisitSheet } from "./AddVisitSheet";
 import { RecordCard } from "./RecordCard";
-import { filterOf, scopeOf, useNarrowed, useTabRecords, type Narrowing, type ShownRecord } from "./records";
+import { filterOf, readGuests, scopeOf, useNarrowed, useTabRecords, type Narrowing, type ShownRecord } from "./records";
 import { RecordSheet } from "./RecordSheet";
 import { useNews } from "./use-news";
 import { useSelection } from "./use-selection";
@@ -63,7 +63,7 @@ export function CondolencesScreen() {
         records.filter((record) => !record.unsent),
         true,
       );
-    const everyone = await call(listGuestsToThank, { params: { id }, query: filterOf(tab, narrowing) });
+    const everyone = await readGuests(id, filterOf(tab, narrowing));
     selection.choose(everyone.items, true);
   });
 

@@ -6,12 +6,14 @@ import {
   listCondolences,
   listGuestsToThank,
   searchCondolences,
+  wholeList,
   type Condolence,
+  type CondolenceFilter,
   type CondolenceTab,
   type Visitor,
 } from "@memorial/domain";
 import { useMemo } from "react";
-import { useEdits, useList, useOnline, useResource, type EditOf } from "@/services";
+import { call, everyPage, useEdits, useList, useOnline, useResource, type EditOf } from "@/services";
 import { useHallId } from "@/state";
 
 export interface ShownRecord extends Condolence {
@@ -104,6 +106,14 @@ export function useNarrowed(whole: ReturnType<typeof useTabRecords>, tab: Condol
   return { query: found, records: found.data ? fromServer : atHand };
 }
 
+/** Every record that matches, in brief. */
+export async function readGuests(id: string, filter: CondolenceFilter, signal?: AbortSignal) {
+  const pages = await everyPage((paging) =>
+    call(listGuestsToThank, { params: { id }, query: { ...filter, ...paging } }, { signal }),
+  );
+  return wholeList(pages.flatMap((page) => page.items));
+}
+
 /** Everyone whose visit is recorded or queued, to point out duplicates. */
 export function useKnownVisitors(): readonly Visitor[] {
   const id = useHallId();
@@ -112,7 +122,11 @@ export function useKnownVisitors(): readonly Visitor[] {
   const { data: everyone } = useResource(
     listGuestsToThank,
     { params: { id }, query: { kind: "visit" } },
-    { scope: "known-visitors", enabled: query.hasNextPage },
+    {
+      scope: "known-visitors",
+      enabled: query.hasNextPage,
+      queryFn: ({ signal }) => readGuests(id, { kind: "visit" }, signal),
+    },
   );
   return useMemo(() => {
     const atHand = new Set(records.map((record) => record.id));

@@ -1,4 +1,4 @@
-import { getThanksBasis, listGiftItems } from "@memorial/domain";
+import { listGiftItems } from "@memorial/domain";
 import { router, useIsFocused } from "expo-router";
 import { useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,6 +14,7 @@ import { withRecords, type Draft } from "./draft";
 import { GiftSection } from "./GiftSection";
 import { useHandOver } from "./hand-over";
 import { RecipientSection } from "./RecipientSection";
+import { useThanksBasis } from "./use-basis";
 import { useDraft } from "./use-draft";
 
 export function ThanksScreen() {
@@ -24,7 +25,7 @@ export function ThanksScreen() {
   const [draft, setDraft] = useDraft(id);
   // Every live event makes the guest list stale, so it is read only while it is in view.
   const reading = { offline: true, enabled: useIsFocused() };
-  const basisQuery = useResource(getThanksBasis, { params: { id } }, { ...reading, scope: [id, "hall"] });
+  const basisQuery = useThanksBasis(id, reading);
   const giftQuery = useResource(listGiftItems, {}, { ...reading, scope: "gifts" });
   const [basis, gifts] = [basisQuery.data, giftQuery.data?.items];
 
