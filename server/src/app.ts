@@ -7,14 +7,18 @@ import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import type { Context } from "./lib/context";
 import type { Route } from "./lib/http";
 import { finishWritesOnClose } from "./lib/http/drain";
-import { sendRefusal } from "./lib/http/errors";
+import { refusalSender } from "./lib/http/errors";
 import { addGuards } from "./lib/http/guards";
 import { mountRoute } from "./lib/http/mount";
 import { serveWebApp } from "./lib/http/web-app";
+import { refusalPage } from "./pages";
 
 const STALLED_CONNECTION_MS = 120_000;
 
 export async function createHttpApp(ctx: Context, routes: Route[]): Promise<FastifyInstance> {
+  const sendRefusal = refusalSender((reply, refusal) =>
+    refusalPage({ ...ctx, reply, request: reply.request, language: "ko" }, refusal),
+  );
   const app = Fastify({
     loggerInstance: ctx.log as FastifyBaseLogger,
     // Fastify's own lines quote the URL, which can hold a private link or a searched name.
@@ -24,6 +28,7 @@ export async function createHttpApp(ctx: Context, routes: Route[]): Promise<Fast
     connectionTimeout: STALLED_CONNECTION_MS,
     forceCloseConnections: true,
     frameworkErrors: sendRefusal,
+    routerOptions: { ignoreTrailingSlash: true },
   });
   // Routes check their input and output themselves, in the order that access needs. Their schemas here feed OpenAPI.
   app.setValidatorCompiler(() => () => true);

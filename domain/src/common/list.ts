@@ -1,6 +1,8 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
+import type { Endpoint } from "./endpoint";
 import { line } from "./text";
+import { parseQuery } from "./validation";
 
 export const idSchema = z.guid().overwrite((id) => id.toLowerCase());
 
@@ -36,4 +38,23 @@ export const wholeList = <Item>(items: Item[]): List<Item> => ({ items, nextCurs
 export function pageOf<Row extends { seq: number }>(rows: Row[], limit: number): List<Row> {
   const items = rows.slice(0, limit);
   return { items, nextCursor: rows.length > limit ? String(items.at(-1)?.seq) : null };
+}
+
+const cutSchema = listQuerySchema.extend({ limit: listQuerySchema.shape.limit.unwrap().optional() });
+
+/** For a short list, which comes whole unless a `limit` is given: its query with that and `cursor`. Else null. */
+export function shortListQueryOf({ method, query = z.object({}), response }: Endpoint) {
+  const isList = method === "GET" && response instanceof z.ZodObject && "nextCursor" in response.shape;
+  return isList && query instanceof z.ZodObject && !("cursor" in query.shape) ? query.extend(cutSchema.shape) : null;
+}
+
+/** A page of a short list. The cursor is a place in it. */
+export function cutShortList<Item>(list: List<Item>, query: unknown): List<Item> {
+  const { cursor = 0, limit = Infinity } = parseQuery(cutSchema, query);
+  const end = Number(cursor) + limit;
+  return {
+    ...list,
+    items: list.items.slice(Number(cursor), end),
+    nextCursor: end < list.items.length ? String(end) : null,
+  };
 }

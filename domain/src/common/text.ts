@@ -5,6 +5,10 @@ import { because } from "./validation";
 // Control codes, direction overrides and half surrogates: invisible, and unsafe in a database or a page.
 const UNPRINTABLE = /[\u0000-\u0008\u000B-\u001F\u007F-\u009F\u202A-\u202E\u2066-\u2069\uFEFF\uD800-\uDFFF]/gu;
 
+// A word processor's soft break and page break too.
+const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
+// Not a space, a zero-width mark, or the Hangul filler that passes for a blank name.
+const VISIBLE = /[^\s\u00AD\u115F\u1160\u200B-\u200F\u2060-\u2064\u2800\u3164\uFE00-\uFE0F\uFFA0]/;
 // The longest emoji takes 15 code units. Anything longer is a pile of combining marks.
 const MOST_UNITS_A_CHARACTER = 16;
 
@@ -12,7 +16,8 @@ const MOST_UNITS_A_CHARACTER = 16;
 export const countCharacters = (text: string): number => countGraphemes(text);
 
 export function tidyParagraphs(text: string): string {
-  return text.replace(/\r\n?/g, "\n").replace(UNPRINTABLE, "").normalize("NFC").trim();
+  const tidied = text.replace(LINE_BREAK, "\n").replace(UNPRINTABLE, "").normalize("NFC").trim();
+  return VISIBLE.test(tidied) ? tidied : "";
 }
 
 export const tidyLine = (text: string): string => tidyParagraphs(text).replace(/\s+/g, " ");

@@ -17,10 +17,15 @@ const MONTHS = ["Jan", "Feb", "Mar", "Apr", "May", "Jun", "Jul", "Aug", "Sep", "
 
 type Instant = Date | string | number;
 
+const [FIRST_DAY, LAST_DAY] = ["1880-01-01", "2199-12-31"];
+
+/** The nearest day that the product deals in, for a range that ends in a year such as 9999. */
+export const nearestDay = (day: string): string => (day < FIRST_DAY ? FIRST_DAY : day > LAST_DAY ? LAST_DAY : day);
+
 /** A calendar day in Seoul, as YYYY-MM-DD. */
 export const daySchema = z.iso
   .date()
-  .refine((day) => day >= "1880" && day < "2200", because({ ko: "연도를 확인해 주세요.", en: "Check the year." }));
+  .refine((day) => day === nearestDay(day), because({ ko: "연도를 확인해 주세요.", en: "Check the year." }));
 
 /** An instant in an answer, in ISO 8601. */
 export const instantSchema = z.string().meta({ format: "date-time" });

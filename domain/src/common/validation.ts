@@ -3,11 +3,16 @@ import { Refusal } from "./refusal";
 import type { Wording } from "./wording";
 
 const MOST_FIELDS_REPORTED = 20;
+const MOST_QUOTED = 200;
 
 /** Gives a zod check its reason: `.refine(isValid, because({ ko, en }))`. */
 export const because = (wording: Wording) => ({ params: { wording } });
 
 export const REQUIRED: Wording = { ko: "입력해 주세요.", en: "This is required." };
+const NOT_A_DAY: Wording = {
+  ko: "달력에 있는 날짜를 2027-01-06처럼 입력해 주세요.",
+  en: "Enter a real date, written like 2027-01-06.",
+};
 
 /** The reason for a failed check, for the form and the server alike. */
 export function explainIssue(issue: z.core.$ZodIssue): Wording {
@@ -28,6 +33,13 @@ export function explainIssue(issue: z.core.$ZodIssue): Wording {
     const choices = issue.values.map(String).join(", ");
     return { ko: `다음 중에서 골라 주세요: ${choices}`, en: `Choose one of: ${choices}` };
   }
+  if (issue.code === "unrecognized_keys") {
+    return {
+      ko: `알 수 없는 항목입니다: ${issue.keys.join(", ").slice(0, MOST_QUOTED)}`,
+      en: issue.message.slice(0, MOST_QUOTED),
+    };
+  }
+  if (issue.code === "invalid_format" && issue.format === "date") return NOT_A_DAY;
   return { ko: "형식이 올바르지 않습니다.", en: issue.message };
 }
 
@@ -51,4 +63,10 @@ export function parseOrRefuse<Schema extends z.ZodType>(schema: Schema, input: u
   const result = schema.safeParse(input);
   if (!result.success) throw invalidFields(explainFields(result.error));
   return result.data;
+}
+
+/** Reads a URL's query. A blank value, as in `?status=&cursor=`, is one that was left out. */
+export function parseQuery<Schema extends z.ZodType>(schema: Schema, query: unknown): z.output<Schema> {
+  const given = Object.entries(query ?? {}).filter(([, value]) => value !== "");
+  return parseOrRefuse(schema, Object.fromEntries(given));
 }

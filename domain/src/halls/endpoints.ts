@@ -9,7 +9,7 @@ export const listHalls = endpoint({
   method: "GET",
   path: "/halls",
   summary: "The caller's halls, newest first. `q` finds the deceased, the room or the chief mourner's number",
-  query: listQuerySchema.extend({ q: searchSchema, status: hallStatusSchema.or(z.literal("")).optional() }),
+  query: listQuerySchema.extend({ q: searchSchema, status: hallStatusSchema.optional() }),
   response: listOf(hallSchema),
 });
 

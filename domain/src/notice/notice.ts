@@ -56,7 +56,9 @@ function listChangeSchema<Shape extends z.ZodRawShape>(row: z.ZodObject<Shape>, 
       check.issues.push(...((parsed.error?.issues ?? []) as z.core.$ZodRawIssue[]));
       return parsed.data ?? z.NEVER;
     })
-    .meta({ description: `At most ${most} rows: a whole list, or {put, remove, order} by each row's id` });
+    .meta({
+      description: `At most ${most} rows of {${Object.keys(row.shape).join(", ")}}: a whole list, or {put, remove, order} by each row's id`,
+    });
 }
 
 export const noticeChangesSchema = noticeFieldsSchema
@@ -83,6 +85,9 @@ const storedMournerSchema = z.object({
 
 /** Everything that an edit can change. */
 export const noticeContentSchema = noticeFieldsSchema.extend({
+  // What is stored is read as it is, whatever a form would say of it today.
+  deceasedName: z.string(),
+  room: z.string(),
   mourners: z.array(storedMournerSchema),
   accounts: z.array(storedAccountSchema),
 });

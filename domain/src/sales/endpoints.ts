@@ -1,10 +1,9 @@
 import { z } from "zod";
-import { daySchema, endpoint, idSchema, listOf, listQuerySchema, priceSchema } from "../common";
+import { endpoint, idSchema, listOf, listQuerySchema, priceSchema } from "../common";
 import { chargesSchema, settlementSchema } from "./billing";
 import { saleSchema, salesReportSchema } from "./report";
 
-const dayOrBlank = daySchema.or(z.literal("").transform(() => undefined)).optional();
-const range = { from: dayOrBlank, to: dayOrBlank };
+const range = { from: z.iso.date().optional(), to: z.iso.date().optional() };
 const settlementBody = z.object({ settlement: settlementSchema });
 
 export const addOnPricesSchema = z.object({ video: priceSchema, monitor: priceSchema });
@@ -29,7 +28,7 @@ export const listSales = endpoint({
 export const settleOrder = endpoint({
   method: "POST",
   path: "/orders/:id/settlement",
-  summary: "Marks a gift order settled or refunded, or open again",
+  summary: "Marks a gift order settled or refunded, or open again. A refund before it has shipped cancels it",
   body: settlementBody,
   response: saleSchema,
 });

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { addDays, instantSchema, invalidFields, seoulDay, seoulInstant } from "../common";
+import { addDays, instantSchema, invalidFields, nearestDay, seoulDay, seoulInstant } from "../common";
 import { orderStatusSchema } from "../deliveries";
 import { END_BEFORE_START } from "../halls";
 import { addUpCharges, chargesSchema, SALE_KINDS, settlementSchema, type SalesGroup } from "./billing";
@@ -27,8 +27,9 @@ export type SalesReport = z.infer<typeof salesReportSchema>;
 
 /** Whole days in Seoul, both included. Left out, the range is the month so far. */
 export function salesPeriod(range: { from?: string; to?: string }, now: Date) {
-  const to = range.to ?? seoulDay(now);
-  const from = range.from ?? `${to.slice(0, 8)}01`;
+  const today = seoulDay(now);
+  const to = nearestDay(range.to ?? (range.from && range.from > today ? range.from : today));
+  const from = nearestDay(range.from ?? `${to.slice(0, 8)}01`);
   if (from > to) throw invalidFields({ to: END_BEFORE_START });
   return { from, to, since: seoulInstant(from).toISOString(), before: seoulInstant(addDays(to, 1)).toISOString() };
 }

@@ -1,5 +1,6 @@
 import {
   advanceOrder,
+  formatWon,
   hasEnded,
   idSchema,
   notFound,
@@ -13,6 +14,8 @@ import { raiseAlert } from "../lib/alerts";
 import type { Context } from "../lib/context";
 import type { Tables } from "../lib/database";
 import { publish } from "../lib/events";
+import { recordDeed } from "../lib/history";
+import type { HallContext } from "../lib/http";
 
 export type OrderRow = Selectable<Tables["giftOrders"]>;
 
@@ -67,4 +70,14 @@ export function takeReport(ctx: Context, order: OrderRow, report: StatusReport):
     carrier: first.carrier || second.carrier || null,
     trackingNumber: first.trackingNumber || second.trackingNumber || null,
   });
+}
+
+/** Cancels a locked order at the wish of one of the hall's people, and says so in its history. */
+export async function withdraw(ctx: HallContext, order: OrderRow): Promise<void> {
+  if (!(await cancel(ctx, order, "withdrawn"))) return;
+  const summary = {
+    ko: `답례품 주문을 취소했습니다 (${order.itemName}, ${formatWon(order.price)})`,
+    en: `Cancelled a gift order (${order.itemName}, ${formatWon(order.price, "en")})`,
+  };
+  await recordDeed(ctx, { hallId: ctx.hall.id, userId: ctx.actor.userId, subject: "gifts", summary });
 }

@@ -1,9 +1,8 @@
 import { declineGift, giveAddress, notFound, showCardPage, type Refusal } from "@memorial/domain";
-import type { FastifyRequest } from "fastify";
 import type { Context } from "../lib/context";
 import { route, type RequestContext } from "../lib/http";
 import { sha256 } from "../lib/secrets";
-import { isFormPost, pageAnswer, redirectAnswer, refusalPage } from "../pages";
+import { isFormPost, pageAnswer, redirectAnswer, refusalPage, withTicks } from "../pages";
 import { cardPage, type RefusedForm } from "../pages/card/card-page";
 import { readFuneralHome } from "../settings";
 import { cardPictureUrl, cardRows, giftPictureUrl, letterOf } from "../thanks";
@@ -45,12 +44,7 @@ const lockOrderOf = async (ctx: Context, token: string) =>
 const answerWith = (ctx: RequestContext, token: string, status: string) =>
   isFormPost(ctx) ? redirectAnswer(ctx, `/g/${token}#gift`) : { ok: true, status };
 
-/** A ticked box arrives as a word. */
-function readAddressForm(request: FastifyRequest) {
-  if (!isFormPost({ request })) return request.body;
-  const fields = request.body as Record<string, unknown> | undefined;
-  return { ...fields, consent: /^(on|true|yes|1)$/.test(String(fields?.consent)) };
-}
+const readAddressForm = withTicks("consent");
 
 /** Shows the card again, with what was typed and why it was not taken. */
 function whenRefused(ctx: RequestContext, refusal: Refusal) {

@@ -1,6 +1,5 @@
 import {
   cancelOrder,
-  formatWon,
   getDeliverySummary,
   getOrder,
   listOrders,
@@ -14,10 +13,9 @@ import {
 } from "@memorial/domain";
 import type { Context } from "../lib/context";
 import { publish } from "../lib/events";
-import { recordDeed } from "../lib/history";
 import { route, type HallContext } from "../lib/http";
 import { awaitsResending, giftPictureUrl, recipientMatches, textErrorOf, writeAgain } from "../thanks";
-import { cancel, lockOrder, type OrderRow } from "./progress";
+import { lockOrder, withdraw, type OrderRow } from "./progress";
 
 const trackedRows = ({ db }: Context) =>
   db
@@ -105,13 +103,7 @@ export const trackerRoutes = [
 
   route(cancelOrder, "orders.finish", async (ctx) => {
     const order = await lockOrder(ctx, ctx.params.id);
-    if (await cancel(ctx, order, "withdrawn")) {
-      const summary = {
-        ko: `답례품 주문을 취소했습니다 (${order.itemName}, ${formatWon(order.price)})`,
-        en: `Cancelled a gift order (${order.itemName}, ${formatWon(order.price, "en")})`,
-      };
-      await recordDeed(ctx, { hallId: ctx.hall.id, userId: ctx.actor.userId, subject: "gifts", summary });
-    }
+    await withdraw(ctx, order);
     return readOrder(ctx, order.id);
   }),
 

@@ -1,6 +1,7 @@
 import { HALL_FACTS, mergeFacts, type HallFacts } from "@memorial/domain";
 import type { Context } from "../lib/context";
 import { publish } from "../lib/events";
+import { lockHall } from "./lock";
 
 /**
  * Changes the deceased's name, the room or the dates, from whichever screen. The last edit of each fact wins. Call it in
@@ -12,12 +13,7 @@ export async function changeHallFacts(
   changes: Partial<HallFacts>,
   { userId, at = ctx.clock.now() }: { userId: string; at?: Date },
 ) {
-  const before = await ctx.db
-    .selectFrom("halls")
-    .where("id", "=", hallId)
-    .select([...HALL_FACTS, "factEdits"])
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
+  const before = await lockHall(ctx, hallId);
   const { after, changed, outdated } = mergeFacts(before, changes, { userId, at: at.toISOString() });
   if (HALL_FACTS.some((fact) => changes[fact] !== undefined)) {
     await ctx.db

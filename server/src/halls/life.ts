@@ -9,7 +9,7 @@ import {
 import { publish } from "../lib/events";
 import { recordDeed } from "../lib/history";
 import type { HallAccess, HallContext, UserContext } from "../lib/http";
-import { createDraftNotice } from "../notice";
+import { createDraftNotice, forgetLostEdits, keepLostEdits } from "../notice";
 import { userIdForPhone } from "../sign-in";
 import { changeHallFacts } from "./facts";
 import { admitToFamily } from "./family";
@@ -37,7 +37,10 @@ export async function openHall(ctx: UserContext, form: InputOf<typeof createHall
 export async function correctFacts(ctx: HallContext, facts: Partial<HallFacts>): Promise<void> {
   const [hallId, { userId }] = [ctx.hall.id, ctx.actor];
   const { before, after, changed } = await changeHallFacts(ctx, hallId, facts, { userId });
+  await forgetLostEdits(ctx, changed);
   for (const fact of changed) {
+    const loserId = before.factEdits[fact]?.userId ?? userId;
+    if (loserId !== userId) await keepLostEdits(ctx, [{ key: fact, value: before[fact], loserId, winnerId: userId }]);
     await recordDeed(ctx, { hallId, userId, subject: "details", summary: HALL_DEEDS.fact(fact, before, after) });
   }
 }

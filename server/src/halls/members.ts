@@ -5,6 +5,7 @@ import { publish } from "../lib/events";
 import { recordDeed } from "../lib/history";
 import type { HallContext } from "../lib/http";
 import { readLocks } from "../sign-in";
+import { lockHall } from "./lock";
 
 export type HallMember = Member & { email: string | null; isStaff: boolean; invitedBy: string | null };
 
@@ -39,7 +40,7 @@ export async function readMembers(ctx: HallContext): Promise<HallMember[]> {
 
 /** The members, held still until the commit: changes to one hall's people take turns. */
 export async function lockMembers(ctx: HallContext): Promise<HallMember[]> {
-  await ctx.db.selectFrom("halls").where("id", "=", ctx.hall.id).select("id").forNoKeyUpdate().execute();
+  await lockHall(ctx, ctx.hall.id);
   const members = await readMembers(ctx);
   // The caller may have been removed while waiting for the lock.
   memberAmong(members, ctx.actor.userId);

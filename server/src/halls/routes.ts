@@ -50,7 +50,7 @@ export const hallRoutes = [
       guardedBy: "members",
       checkAccess,
       onOpen: (send) => send("ready", {}),
-      onEvent: (send, event) => send("change", event),
+      onEvents: (send, events) => events.forEach((event) => send("change", event)),
       onHeartbeat: (send) => send("heartbeat", {}),
     });
     const stopListening = onSessionsEnded(

@@ -19,6 +19,8 @@ interface Purpose {
   topic?: LiveTopic;
   /** Goes ahead of bulk sends, as a sign-in code must. */
   urgent?: boolean;
+  /** After this it is of no use, and is not sent when a gateway comes back. */
+  staleAt?: Date;
 }
 
 function asCarried(written: string): string {
@@ -33,7 +35,7 @@ function asCarried(written: string): string {
  */
 export async function queueMessages(ctx: Context, messages: NewMessage[], purpose: Purpose = {}): Promise<string[]> {
   if (messages.length === 0) return [];
-  const { hallId, topic, urgent } = purpose;
+  const { hallId, topic, urgent, staleAt } = purpose;
   const sealedTexts = new Map<string, string>();
   const sealOnce = (text: string) => {
     const sealed = sealedTexts.get(text) ?? ctx.secrets.seal(asCarried(text));
@@ -48,7 +50,7 @@ export async function queueMessages(ctx: Context, messages: NewMessage[], purpos
     sealedText: channel === "sms" ? sealOnce(text) : ctx.secrets.seal(text),
   }));
   await insertMany(ctx.db, "outgoingMessages", rows, { hallId, topic, createdAt: ctx.clock.now() });
-  const jobs = rows.map(({ id }) => ({ id }));
+  const jobs = rows.map(({ id }) => ({ id, staleAt: staleAt?.getTime() }));
   await enqueue(ctx, outgoingQueue, jobs, { priority: urgent ? 1 : 0 });
   return rows.map((row) => row.id);
 }
@@ -88,13 +90,13 @@ export function concludeMessage(ctx: Context, id: string, failure: SendFailure |
   });
 }
 
-export const outgoingQueue: Queue<{ id: string }> = {
+export const outgoingQueue: Queue<{ id: string; staleAt?: number }> = {
   name: "outgoing",
   concurrency: 4,
   // With the doubling wait, a gateway may be down for about a day.
   retries: 16,
 
-  async run(ctx, { id }, { isLast }) {
+  async run(ctx, { id, staleAt = Infinity }, { isLast }) {
     const queued = ctx.db.updateTable("outgoingMessages").where("id", "=", id).where("status", "=", "queued");
     const message = await queued
       .set({ handedOverAt: ctx.clock.now() })
@@ -107,6 +109,7 @@ export const outgoingQueue: Queue<{ id: string }> = {
       return inDoubt && concludeMessage(ctx, id, "unconfirmed");
     }
 
+    if (ctx.clock.now().getTime() > staleAt) return concludeMessage(ctx, id, "unreachable");
     const { channel, recipient: to, subject } = message;
     const text = ctx.secrets.unseal(message.sealedText);
     const { outcome, detail } = await ctx.gateways[channel].send({ id, channel, to, subject, text });

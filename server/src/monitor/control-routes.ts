@@ -9,6 +9,7 @@ import {
   unpairDisplay,
 } from "@memorial/domain";
 import { randomInt } from "node:crypto";
+import { lockHall } from "../halls";
 import { publish } from "../lib/events";
 import { route } from "../lib/http";
 import { priceDue } from "../sales";
@@ -41,6 +42,7 @@ export const controlRoutes = [
   route(createPairCode, "monitor.control", async (ctx) => {
     const { db, hall, body } = ctx;
     const now = ctx.clock.now();
+    await lockHall(ctx, hall.id);
     const confirmedPrice = await priceDue(db, hall.id, "monitor");
     if ((body.expectedPrice ?? confirmedPrice) !== confirmedPrice) throw monitorPriceChanged();
     await db

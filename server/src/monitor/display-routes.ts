@@ -11,7 +11,7 @@ import {
 import { spend, type Allowance } from "../lib/allowance";
 import type { Context } from "../lib/context";
 import { publish } from "../lib/events";
-import { eventStream, identifyDisplay, route, type PairedDisplay, type SendEvent } from "../lib/http";
+import { eventStream, identifyDisplay, networkOf, route, type PairedDisplay, type SendEvent } from "../lib/http";
 import { randomToken, sha256 } from "../lib/secrets";
 import { recordAddOnSale } from "../sales";
 import { displayPage } from "./display-page";
@@ -35,7 +35,7 @@ export const displayRoutes = [
 
   route(pairDisplay, "anyone", async (ctx) => {
     // Counted before it is tried, so that guesses sent together can't pass the ceiling.
-    const wait = await spend(ctx, WRONG_CODES, ctx.request.ip);
+    const wait = await spend(ctx, WRONG_CODES, networkOf(ctx.request));
     if (wait !== null) throw tooOften(wait);
     const now = ctx.clock.now();
     const token = randomToken();
@@ -55,7 +55,7 @@ export const displayRoutes = [
       .returning(["hallId", "confirmedPrice"])
       .executeTakeFirst();
     if (!display) return wrongPairCode();
-    await spend(ctx, WRONG_CODES, ctx.request.ip, -1);
+    await spend(ctx, WRONG_CODES, networkOf(ctx.request), -1);
     await recordAddOnSale(ctx.db, display.hallId, "monitor", now, display.confirmedPrice);
     await publish(ctx, { hallId: display.hallId, topic: "monitor" });
     return { token };
@@ -74,7 +74,7 @@ export const displayRoutes = [
       guardedBy: "monitor",
       checkAccess: () => identifyDisplay(ctx, ctx.request),
       onOpen: sendFeed,
-      onEvent: (send, { topic }) => ON_DISPLAY.includes(topic) && sendFeed(send),
+      onEvents: (send, events) => events.some(({ topic }) => ON_DISPLAY.includes(topic)) && sendFeed(send),
       async onHeartbeat(send) {
         await markSeen(ctx, ctx.display);
         send("heartbeat", {});

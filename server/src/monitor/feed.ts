@@ -3,6 +3,7 @@ import { listPublicMessages } from "../condolences";
 import type { Context } from "../lib/context";
 import { qrDataUrl } from "../lib/qr";
 import { fileUrl } from "../lib/signed-url";
+import { publicUrlOf } from "../notice";
 
 async function playlistOf(
   ctx: Context,
@@ -47,8 +48,8 @@ export async function readFeed(ctx: Context, hallId: string): Promise<DisplayFee
   if (secondsLeft === 0) return BLANK_FEED;
 
   const { deceasedName, room } = hall;
-  const noticeQr =
-    hall.state === "published" ? await qrDataUrl(`${ctx.settings.publicUrl}/n/${hall.publicSlug}`) : null;
+  const publicUrl = publicUrlOf(ctx, hall);
+  const noticeQr = publicUrl && (await qrDataUrl(publicUrl));
   const playlist = await playlistOf(ctx, hallId, hall.videoId);
   const { items } = await listPublicMessages(ctx, hallId, { limit: DISPLAY_MESSAGES });
   return {

@@ -3,6 +3,7 @@ import {
   accountDifferences,
   HALL_FACTS,
   mergeNotice,
+  nameOrNumber,
   noticeContentSchema,
   refusalForNotice,
   videoNotReady,
@@ -14,22 +15,18 @@ import {
   type updateNotice,
 } from "@memorial/domain";
 import { randomUUID } from "node:crypto";
-import { changeHallFacts } from "../halls";
+import { changeHallFacts, lockHall } from "../halls";
 import { recordDeed } from "../lib/history";
 import type { HallContext } from "../lib/http";
 import { queueMessages } from "../lib/outgoing";
 import { readFuneralHome } from "../settings";
-import { personLabel, readNoticeRow, type NoticeRow } from "./read";
+import { readNoticeRow, type NoticeRow } from "./read";
+import { forgetLostEdits, keepLostEdits } from "./replaced";
 
 /** Every write holds the hall's row, so that two editors merge one after the other. */
 export async function lockNotice(ctx: HallContext): Promise<NoticeRow & { factEdits: FactEdits; ownerUserId: string }> {
-  const hall = await ctx.db
-    .selectFrom("halls")
-    .where("id", "=", ctx.hall.id)
-    .select(["factEdits", "ownerUserId"])
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
-  return { ...(await readNoticeRow(ctx, ctx.hall.id)), ...hall };
+  const { factEdits, ownerUserId } = await lockHall(ctx, ctx.hall.id);
+  return { ...(await readNoticeRow(ctx, ctx.hall.id)), factEdits, ownerUserId };
 }
 type LockedNotice = Awaited<ReturnType<typeof lockNotice>>;
 
@@ -48,22 +45,6 @@ async function saveHallFacts(ctx: HallContext, before: EditStamps, { content, st
   const at = new Date(Math.max(...won.map((fact) => stamps[fact]?.at ?? 0)));
   const facts = Object.fromEntries(won.map((fact) => [fact, content[fact]]));
   await changeHallFacts(ctx, ctx.hall.id, facts, { userId: ctx.actor.userId, at });
-}
-
-async function keepLostEdits({ db, clock, hall, actor }: HallContext, before: EditStamps, merged: MergedNotice) {
-  const rewritten = Object.keys(merged.stamps).filter((key) => merged.stamps[key] !== before[key]);
-  if (rewritten.length > 0) {
-    const own = db.deleteFrom("replacedEdits").where("hallId", "=", hall.id).where("loserId", "=", actor.userId);
-    await own.where("key", "in", rewritten).execute();
-  }
-  for (const { value, ...lost } of merged.lost) {
-    const details = { value: JSON.stringify(value), winnerId: lost.winnerId, at: clock.now() };
-    await db
-      .insertInto("replacedEdits")
-      .values({ ...lost, ...details, hallId: hall.id })
-      .onConflict((conflict) => conflict.columns(["hallId", "loserId", "key"]).doUpdateSet(details))
-      .execute();
-  }
 }
 
 async function recordAccountChanges(ctx: HallContext, row: LockedNotice, content: NoticeContent): Promise<void> {
@@ -86,7 +67,7 @@ async function recordAccountChanges(ctx: HallContext, row: LockedNotice, content
   const text = accountAlertText({
     homeName: (await readFuneralHome(ctx))?.name,
     deceasedName: content.deceasedName,
-    editor: personLabel(ctx.actor),
+    editor: nameOrNumber(ctx.actor),
     differences,
   });
   const alerts = chief.map(({ phone }) => ({ to: phone, text }));
@@ -124,6 +105,8 @@ export async function editNotice(ctx: HallContext, edit: InputOf<typeof updateNo
     })
     .where("id", "=", row.id)
     .execute();
-  await keepLostEdits(ctx, stored.stamps, merged);
+  const rewritten = Object.keys(merged.stamps).filter((key) => merged.stamps[key] !== stored.stamps[key]);
+  await forgetLostEdits(ctx, rewritten);
+  await keepLostEdits(ctx, merged.lost);
   await recordAccountChanges(ctx, row, merged.content);
 }

@@ -3,6 +3,7 @@ import { pageRoutes } from "./page/routes";
 import { noticeRoutes } from "./routes";
 
 export { createDraftNotice } from "./draft";
-export { readNotice } from "./read";
+export { publicUrlOf, readNotice } from "./read";
+export { forgetLostEdits, keepLostEdits } from "./replaced";
 
 export const noticeFeature: Feature = { routes: [...noticeRoutes, ...pageRoutes] };

@@ -1,4 +1,4 @@
-import { detailsUntilOf, formatPhone, notFound, type Notice, type ReplacedEdit } from "@memorial/domain";
+import { detailsUntilOf, notFound, type Notice } from "@memorial/domain";
 import type { Context } from "../lib/context";
 import { sha256 } from "../lib/secrets";
 import { fileUrl, signedUrl } from "../lib/signed-url";
@@ -18,16 +18,17 @@ export type NoticeRow = Awaited<ReturnType<typeof readNoticeRow>>;
 export const pagePathOf = (slug: string) => `/n/${slug}`;
 export const previewPathOf = (slug: string) => `/n/${slug}/preview`;
 
+/** Null while the notice is a draft. */
+export const publicUrlOf = ({ settings }: Context, { state, publicSlug }: Pick<NoticeRow, "state" | "publicSlug">) =>
+  state === "published" ? settings.publicUrl + pagePathOf(publicSlug) : null;
+
 /** Changes with whatever the card shows, so that a chat app fetches it again. */
 export const cardVersionOf = ({ deceasedName, title, faith, portraitKey }: NoticeRow): string =>
   sha256(JSON.stringify([deceasedName, title, faith, portraitKey])).slice(0, 10);
 
-export const personLabel = ({ name, phone }: { name: string | null; phone: string }): string =>
-  name ?? formatPhone(phone);
-
 export async function noticeOf(ctx: Context, row: NoticeRow): Promise<Notice> {
   const { stamps, portraitKey, extendedUntil, firstPublishedAt, status, ...shown } = row;
-  const publicUrl = row.state === "published" ? ctx.settings.publicUrl + pagePathOf(row.publicSlug) : null;
+  const publicUrl = publicUrlOf(ctx, row);
   return {
     ...shown,
     funeralHome: await readFuneralHome(ctx),
@@ -42,15 +43,3 @@ export async function noticeOf(ctx: Context, row: NoticeRow): Promise<Notice> {
 
 export const readNotice = async (ctx: Context, hallId: string): Promise<Notice> =>
   noticeOf(ctx, await readNoticeRow(ctx, hallId));
-
-export async function readReplacedEdits({ db }: Context, hallId: string, userId: string): Promise<ReplacedEdit[]> {
-  const rows = await db
-    .selectFrom("replacedEdits")
-    .innerJoin("users", "users.id", "replacedEdits.winnerId")
-    .where("hallId", "=", hallId)
-    .where("loserId", "=", userId)
-    .select(["key", "value", "at", "name", "phone"])
-    .orderBy("at")
-    .execute();
-  return rows.map(({ key, value, at, ...winner }) => ({ key, value, at, by: personLabel(winner) }));
-}

@@ -6,6 +6,7 @@ import {
   getNotice,
   listAccountChanges,
   listBanks,
+  nameOrNumber,
   pageOf,
   publishNotice,
   refusalForNotice,
@@ -28,7 +29,8 @@ import { receiveUpload } from "../video";
 import { newSlug } from "./draft";
 import { editNotice, lockNotice } from "./edit";
 import { storePortrait } from "./portrait";
-import { personLabel, readNotice, readReplacedEdits } from "./read";
+import { readNotice } from "./read";
+import { forgetLostEdits, readReplacedEdits } from "./replaced";
 
 async function noticeForCaller(ctx: HallContext): Promise<Notice> {
   const notice = await readNotice(ctx, ctx.hall.id);
@@ -111,8 +113,7 @@ export const noticeRoutes = [
   route(removePortrait, "notice.edit", (ctx) => setColumns(ctx, { portraitKey: null })),
 
   route(dismissReplacedEdits, "notice.edit", async (ctx) => {
-    const ofHall = ctx.db.deleteFrom("replacedEdits").where("hallId", "=", ctx.hall.id);
-    await ofHall.where("loserId", "=", ctx.actor.userId).execute();
+    await forgetLostEdits(ctx);
     return noticeForCaller(ctx);
   }),
 
@@ -127,7 +128,7 @@ export const noticeRoutes = [
       .limit(limit + 1)
       .execute();
     return pageOf(
-      rows.map((row) => ({ ...row, by: personLabel(row) })),
+      rows.map((row) => ({ ...row, by: nameOrNumber(row) })),
       limit,
     );
   }),

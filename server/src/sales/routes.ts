@@ -2,6 +2,7 @@ import {
   addOnPricesSchema,
   addOnSchema,
   addUpCharges,
+  canCancel,
   getAddOnPrices,
   getHallCharges,
   getSales,
@@ -17,6 +18,7 @@ import {
   type Sale,
 } from "@memorial/domain";
 import { sql } from "kysely";
+import { lockOrder, withdraw } from "../deliveries";
 import { publish } from "../lib/events";
 import { route, type HandlerContext, type UserContext } from "../lib/http";
 import { ledger, salesGroups, salesRows, tallies } from "./ledger";
@@ -86,7 +88,12 @@ export const salesRoutes = [
     );
   }),
 
-  route(settleOrder, "sales.settle", (ctx) => settle(ctx, "giftOrders")),
+  route(settleOrder, "sales.settle", async (ctx) => {
+    const order = await lockOrder(ctx, ctx.params.id);
+    // Or it would be delivered unpaid.
+    if (ctx.body.settlement === "refunded" && canCancel(order.status)) await withdraw(ctx, order);
+    return settle(ctx, "giftOrders");
+  }),
   route(settleAddOn, "sales.settle", (ctx) => settle(ctx, "addOnSales")),
 
   route(getHallCharges, "hall.read", async ({ db, hall }) =>

@@ -15,7 +15,7 @@ import {
 import { randomInt } from "node:crypto";
 import { spend, type Allowance } from "../lib/allowance";
 import type { Context } from "../lib/context";
-import type { RequestContext } from "../lib/http";
+import { networkOf, type RequestContext } from "../lib/http";
 import { queueMessages } from "../lib/outgoing";
 import { randomToken, sameSecret } from "../lib/secrets";
 import { readFuneralHome } from "../settings";
@@ -62,9 +62,11 @@ export async function issueCode(ctx: RequestContext, { to, subject, isStranger }
     .returning("lockedUntil")
     .executeTakeFirstOrThrow();
   const message = codeMessage(code, (await readFuneralHome(ctx))?.name, ctx.language);
-  if (!isStranger) await queueMessages(ctx, [{ to, channel: channelOf(to), ...message }], { urgent: true });
+  // A stranger's text is queued too, stale and to nobody, so that their answer takes as long as a member's.
+  const [recipient, staleAt] = isStranger ? ["", new Date(0)] : [to, fresh.codeExpiresAt];
+  await queueMessages(ctx, [{ to: recipient, channel: channelOf(to), ...message }], { urgent: true, staleAt });
   // Last, since everyone behind the address waits on this row until the commit.
-  await spendCode(ctx, CODE_CEILINGS.address, ctx.request.ip);
+  await spendCode(ctx, CODE_CEILINGS.address, networkOf(ctx.request));
   return { expiresInSeconds: LIMITS.signInCodeMs / 1000, lockedForSeconds: lockedForSeconds(challenge, now) };
 }
 

@@ -37,6 +37,36 @@ test("a refusal names each field, in the caller's language", async () => {
   expect(english.body.error.fields.deceasedName).toBe("This is required.");
 });
 
+test("a name that shows nothing is blank, and a word processor's line break stays a break", async () => {
+  const admin = await server.newAdmin();
+  const named = async (deceasedName) => (await admin.post("/halls", { ...hallForm(), deceasedName })).body;
+  for (const blank of ["\u200B", "\u3164 \u3164", "\u2800\uFE0F"]) {
+    expect((await named(blank)).error?.fields).toEqual({ deceasedName: "입력해 주세요." });
+  }
+  const { id, deceasedName } = await named("Mary\vO'Neil");
+  expect(deceasedName).toBe("Mary O'Neil");
+  const changes = { message: "하나\v둘\u2028셋 👨‍👩‍👧" };
+  expect((await admin.patch(`/halls/${id}/notice`, { changes })).body.message).toBe("하나\n둘\n셋 👨‍👩‍👧");
+
+  await server.db.updateTable("halls").set({ room: "\u3164" }).where("id", "=", id).execute();
+  expect((await admin.get(`/halls/${id}/notice`)).body.room).toBe("\u3164");
+});
+
+test("a refusal says what is wrong with a date, a field's name or a body's type", async () => {
+  const { admin, hall } = await server.newHall();
+  const reason = async (path, body) => (await admin.patch(`/halls/${hall.id}${path}`, body)).body.error.message;
+  expect(await reason("", { endDate: "2027-02-29" })).toContain("달력에 있는 날짜");
+  expect(await reason("/notice", { changes: { mesage: "" } })).toContain("mesage");
+  expect(await reason("", new FormData())).toContain("multipart");
+});
+
+test("a browser that opens a wrong address gets a page, and a program gets JSON", async () => {
+  const accept = "text/html,application/xhtml+xml,application/xml;q=0.9,*/*;q=0.8";
+  const page = await server.nobody.get("/n/link/cut/short", { accept });
+  expect([page.status, page.body]).toEqual([404, expect.stringContaining("열 수 없는 주소입니다")]);
+  expect((await server.nobody.get("/n/link/cut/short")).body.error.code).toBe("not_found");
+});
+
 test("broken, oversized and deeply nested bodies are refused", async () => {
   const { token } = await server.newAdmin();
   const headers = { authorization: `Bearer ${token}`, "content-type": "application/json" };

@@ -29,6 +29,16 @@ test("a gateway that was down is tried again", async () => {
   expect(JSON.stringify(await read(id))).not.toContain("인증번호");
 });
 
+test("a text that went stale while the gateway was down is not sent late", async () => {
+  const to = newPhone();
+  scripts.set(to, Array(20).fill("down"));
+  const staleAt = new Date(server.clock.now().getTime() + 600_000);
+  const [id] = await queueMessages(server.services, [{ to, text: "인증번호 123456" }], { staleAt });
+  await expect.poll(() => timesHanded(to)).toBeGreaterThan(0);
+  server.clock.advance(600_001);
+  await expect.poll(() => read(id)).toMatchObject({ status: "failed", failure: "unreachable" });
+});
+
 test("a refusal fails the message until a person retries it", async () => {
   const { id } = await queue("refused");
   await expect.poll(() => read(id)).toMatchObject({ status: "failed", failure: "refused" });

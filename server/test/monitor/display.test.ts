@@ -1,6 +1,8 @@
 import { DAY_MS, MINUTE_MS } from "@memorial/domain";
 import { expect, test } from "vitest";
 import { recordGuestCondolence } from "../../src/condolences";
+import { transact } from "../../src/lib/context";
+import { publish } from "../../src/lib/events";
 import { createClient, serverForThisFile } from "../support";
 
 const server = await serverForThisFile();
@@ -64,6 +66,28 @@ test("the stream follows a message and its hiding, and ends when the display is 
   await admin.delete(`/displays/${(await monitor()).displays[0].id}`);
   await expect.poll(() => stream.ended).toBe(true);
   expect((await display.get("/display/feed")).status).toBe(401);
+});
+
+test("of codes that are asked for together, one works", async () => {
+  const { newCode } = await pairedHall();
+  const codes = await Promise.all([1, 2, 3, 4, 5, 6].map(newCode));
+  const answers = await Promise.all(codes.map(pair));
+  expect(answers.filter(({ status }) => status === 200)).toHaveLength(1);
+});
+
+test("a burst of messages costs the stream a few feeds, not one each", async () => {
+  const { hall, display } = await pairedHall();
+  const stream = await display.listen("/display/events");
+  await transact(server.services, async (ctx) => {
+    for (let count = 0; count < 40; count++) {
+      await recordGuestCondolence(ctx, hall.id, { kind: "message", name: "이조문", body: "편히 쉬세요" });
+    }
+  });
+  await expect.poll(() => stream.events.at(-1).messages).toHaveLength(40);
+  await server.db.deleteFrom("displays").where("hallId", "=", hall.id).execute();
+  await publish(server.services, { hallId: hall.id, topic: "monitor" });
+  await expect.poll(() => stream.ended).toBe(true);
+  expect(stream.events.length).toBeLessThan(20);
 });
 
 test("a display unseen for more than two minutes is offline", async () => {

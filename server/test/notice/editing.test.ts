@@ -164,3 +164,12 @@ describe("accounts", () => {
     expect(items).toContainEqual({ code: "031", name: "iM뱅크" });
   });
 });
+
+test("a relative is told when the staff replace their edit from the hall's own form", async () => {
+  const { hall, admin, edit, read } = await newNotice(server);
+  await edit({ room: "5호실" });
+  await admin.patch(`/halls/${hall.id}`, { room: "6호실" });
+  expect((await read()).replaced).toMatchObject([{ key: "room", value: "5호실", by: "김직원" }]);
+  await admin.patch(`/halls/${hall.id}`, { room: "7호실" });
+  expect((await read(admin)).replaced).toEqual([]);
+});

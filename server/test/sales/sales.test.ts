@@ -1,6 +1,7 @@
-import { addDays, seoulDay, seoulInstant } from "@memorial/domain";
+import { addDays, isRefundDue, seoulDay, seoulInstant } from "@memorial/domain";
 import { expect, test } from "vitest";
 import { newPhone, serverForThisFile } from "../support";
+import { giftsOn } from "../thanks/gifts";
 
 const server = await serverForThisFile();
 const NONE = { count: 0, sum: 0 };
@@ -91,4 +92,36 @@ test("a day runs from midnight to midnight in Seoul", async () => {
   const countOn = async (date) => (await funeral.admin.get(`/sales?from=${date}&to=${date}`)).body.gifts.count;
   expect([await countOn(addDays(day, -1)), await countOn(day), await countOn(addDays(day, 1))]).toEqual([0, 1, 0]);
   expect((await funeral.admin.get(`/sales?from=${day}&to=${addDays(day, -1)}`)).status).toBe(400);
+});
+
+test("a refund cancels a gift that has not shipped, and leaves one that has", async () => {
+  const funeral = await server.newHall();
+  const { newOrder, orderToShip } = giftsOn(server);
+  const [waiting, packed, shipped] = [await newOrder(funeral), await orderToShip(funeral), await orderToShip(funeral)];
+  await shipped.report("shipped");
+  const refund = async ({ id }) =>
+    (await funeral.admin.post(`/orders/${id}/settlement`, { settlement: "refunded" })).body;
+  const sales = [await refund(waiting), await refund(packed), await refund(shipped)];
+  expect(sales.map(({ status }) => status)).toEqual(["cancelled", "cancelled", "shipped"]);
+  expect((await packed.report("shipped")).status).toBe(409);
+  expect((await funeral.admin.get("/sales")).body.total).toBe(0);
+});
+
+test("money that was settled before its order fell through is due back, until it is refunded", async () => {
+  const funeral = await server.newHall();
+  const [{ id }] = await sendGifts(funeral, 1);
+  const isDue = async () => isRefundDue((await funeral.admin.get("/sales/orders")).body.items[0]);
+  await funeral.admin.post(`/orders/${id}/settlement`, { settlement: "settled" });
+  expect(await isDue()).toBe(false);
+  await funeral.family.post(`/orders/${id}/cancel`);
+  expect(await isDue()).toBe(true);
+  await funeral.admin.post(`/orders/${id}/settlement`, { settlement: "refunded" });
+  expect(await isDue()).toBe(false);
+});
+
+test("a range may be as wide as a caller likes, or start in the future", async () => {
+  const funeral = await server.newHall();
+  await sendGifts(funeral, 1);
+  const countIn = async (range) => (await funeral.admin.get(`/sales?${range}`)).body.gifts?.count;
+  expect([await countIn("from=0001-01-01&to=9999-12-31"), await countIn("from=2100-01-01")]).toEqual([1, 0]);
 });

@@ -124,6 +124,32 @@ test("neither a code nor a token can be read from the database", async () => {
   }
 });
 
+test("a stranger's request does the same work as a member's, and keeps no number", async () => {
+  const queued = () => server.db.selectFrom("outgoingMessages").select(["id", "recipient", "status"]).execute();
+  const [before, stranger] = [new Set((await queued()).map(({ id }) => id)), newPhone()];
+  await ask(stranger);
+  await expect
+    .poll(async () => (await queued()).filter(({ id }) => !before.has(id)))
+    .toMatchObject([{ recipient: "", status: "failed" }]);
+  expect(server.outbox().filter(({ to }) => ["", stranger].includes(to))).toEqual([]);
+});
+
+const behindProxy = await serverForThisFile({
+  env: { PUBLIC_URL: "https://memorial.example", TRUST_PROXY: "127.0.0.1" },
+  trial: true,
+});
+
+test("an IPv6 subscriber's whole /64 shares one ceiling, for codes and for pairing", async () => {
+  const from = async (address, path, body) =>
+    (await behindProxy.nobody.post(path, body, { "x-forwarded-for": address })).status;
+  const askFrom = (address) => from(address, "/auth/code", { identifier: newPhone() });
+  await spend(behindProxy.services, CODE_CEILINGS.address, "2001:db8:1:2::", CODE_CEILINGS.address.most);
+  expect([await askFrom("2001:db8:1:2::abcd"), await askFrom("2001:db8:1:3::abcd")]).toEqual([429, 202]);
+
+  const guess = (_, host) => from(`2001:db8:1:2::${host}`, "/display/pair", { pairCode: "000000" });
+  expect((await times(21, guess)).filter((status) => status === 429)).toHaveLength(1);
+});
+
 const behindNoProxy = await serverForThisFile({ env: { PUBLIC_URL: "https://memorial.example" }, trial: true });
 
 test("an address has a ceiling, and a forwarding header from an untrusted peer doesn't move it", async () => {

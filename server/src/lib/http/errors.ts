@@ -7,6 +7,12 @@ export const diskFull = () =>
     en: "The server's disk is full. Please tell the funeral home's staff.",
   });
 
+export const multipartUnwanted = () =>
+  new Refusal(415, "unsupported_type", {
+    ko: "이 요청은 multipart가 아닌 JSON이나 URL 인코딩 양식으로 보내 주세요.",
+    en: "Send this as JSON or as a URL-encoded form, not as multipart.",
+  });
+
 // 53100 is PostgreSQL's word for it.
 export const isDiskFull = (error: unknown): boolean =>
   ["ENOSPC", "EDQUOT", "53100"].includes(String((error as { code?: unknown } | null)?.code));
@@ -26,14 +32,16 @@ function refusalOf(error: FastifyError): Refusal {
   return status === 415 ? new Refusal(415, "unsupported_type", wording) : new Refusal(400, "bad_request", wording);
 }
 
-export function sendRefusal(error: Error, request: FastifyRequest, reply: FastifyReply): FastifyReply {
-  const refusal = refusalOf(error as FastifyError);
-  if (refusal.status >= 500) request.log.error({ err: error, route: request.routeOptions.url }, "request failed");
-  if (refusal.details.retryAfterSeconds) reply.header("retry-after", refusal.details.retryAfterSeconds);
-  return reply
-    .code(refusal.status)
-    .removeHeader("content-disposition")
-    .header("cache-control", "no-store")
-    .type("application/json; charset=utf-8")
-    .send(JSON.stringify(refusal.toBody(languageOf(request.headers["accept-language"]))));
-}
+/** Makes the handler of every error. A browser that was opening a page gets `pageOf`'s, and anyone else gets JSON. */
+export const refusalSender =
+  (pageOf: (reply: FastifyReply, refusal: Refusal) => string) =>
+  (error: Error, request: FastifyRequest, reply: FastifyReply): FastifyReply => {
+    const refusal = refusalOf(error as FastifyError);
+    if (refusal.status >= 500) request.log.error({ err: error, route: request.routeOptions.url }, "request failed");
+    if (refusal.details.retryAfterSeconds) reply.header("retry-after", refusal.details.retryAfterSeconds);
+    reply.code(refusal.status).removeHeader("content-disposition").header("cache-control", "no-store");
+    const { accept, authorization, "accept-language": language } = request.headers;
+    if (accept?.startsWith("text/html,application/xhtml+xml") && !authorization)
+      return reply.send(pageOf(reply, refusal));
+    return reply.type("application/json; charset=utf-8").send(JSON.stringify(refusal.toBody(languageOf(language))));
+  };

@@ -13,7 +13,8 @@ interface Listener {
   checkAccess(): Promise<unknown>;
   guardedBy: LiveTopic;
   onOpen(send: SendEvent): unknown;
-  onEvent(send: SendEvent, event: LiveEvent): unknown;
+  /** Gets together all that happened while it was busy. */
+  onEvents(send: SendEvent, events: LiveEvent[]): unknown;
   onHeartbeat(send: SendEvent): unknown;
 }
 
@@ -30,6 +31,13 @@ export function eventStream({ reply, events }: RequestContext, listener: Listene
     steps = steps.then(() => stream.writable && step()).catch(() => stream.end());
   };
 
+  const waiting: LiveEvent[] = [];
+  async function passOnWaiting() {
+    const batch = waiting.splice(0);
+    if (batch.some(({ topic }) => topic === listener.guardedBy)) await listener.checkAccess();
+    await listener.onEvents(send, batch);
+  }
+
   const timers = [
     setInterval(() => inTurn(() => listener.onHeartbeat(send)), LIMITS.heartbeatMs),
     setInterval(() => inTurn(() => listener.checkAccess()), MINUTE_MS),
@@ -37,8 +45,7 @@ export function eventStream({ reply, events }: RequestContext, listener: Listene
   const subscriptions = [
     events.onGap(() => stream.end()),
     events.onHall(listener.hallId, (event) => {
-      if (event.topic === listener.guardedBy) inTurn(() => listener.checkAccess());
-      inTurn(() => listener.onEvent(send, event));
+      if (waiting.push(event) === 1) inTurn(passOnWaiting);
     }),
   ];
   stream.once("close", () => {

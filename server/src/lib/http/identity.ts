@@ -1,3 +1,4 @@
+import { normalizeIP } from "@fastify/rate-limit";
 import { signInNeeded, type Role } from "@memorial/domain";
 import type { FastifyRequest } from "fastify";
 import type { Context } from "../context";
@@ -43,3 +44,6 @@ export async function identifyDisplay({ db }: Context, request: FastifyRequest):
 export function identifyVendor({ secrets }: Context, request: FastifyRequest): void {
   if (!sameSecret(bearerOf(request), secrets.vendorKey)) throw signInNeeded();
 }
+
+/** Whom a ceiling counts against: an IPv4 address, or an IPv6 /64, since one subscriber has all of it. */
+export const networkOf = (request: FastifyRequest): string => normalizeIP(request.ip);

@@ -1,17 +1,22 @@
 import {
+  cutShortList,
   forbidden,
   languageOf,
   paramNamesOf,
   parseOrRefuse,
+  parseQuery,
   PERMISSIONS,
   Refusal,
   refusalBodySchema,
+  shortListQueryOf,
+  type List,
   type Permission,
 } from "@memorial/domain";
 import type { FastifyInstance, FastifyRequest, FastifySchema } from "fastify";
 import { z } from "zod";
 import type { Context } from "../context";
 import { authorise, idsInPath, type HallAccess } from "./access";
+import { multipartUnwanted } from "./errors";
 import { runOnce } from "./idempotency";
 import { identifyDisplay, identifyUser, identifyVendor, type Actor, type PairedDisplay } from "./identity";
 import type { Access, RequestContext, Route } from "./route";
@@ -20,6 +25,7 @@ interface Caller {
   actor?: Actor;
   hall?: HallAccess;
   display?: PairedDisplay;
+  isVendor?: true;
 }
 
 const isPermission = (access: Access): access is Permission => access in PERMISSIONS;
@@ -30,7 +36,8 @@ export function commitOnce<Given extends RequestContext & Caller, Answer>(
   input: unknown,
   work: (ctx: Given) => Promise<Answer>,
 ): Promise<Answer> {
-  return runOnce(ctx, { reply: ctx.reply, caller: ctx.actor?.userId ?? "", input }, work);
+  const caller = ctx.actor?.userId ?? (ctx.isVendor ? "vendor" : "");
+  return runOnce(ctx, { reply: ctx.reply, caller, input }, work);
 }
 
 /** Runs before the body is read, so that a stranger can't make the server take one. */
@@ -39,7 +46,7 @@ async function admit(ctx: Context, { access, endpoint }: Route, request: Fastify
   if (access === "display") return { display: await identifyDisplay(ctx, request) };
   if (access === "vendor") {
     identifyVendor(ctx, request);
-    return {};
+    return { isVendor: true };
   }
   const actor = await identifyUser(ctx, request);
   if (access === "admin" && actor.role !== "admin") throw forbidden();
@@ -50,7 +57,8 @@ async function admit(ctx: Context, { access, endpoint }: Route, request: Fastify
 
 async function answer(ctx: RequestContext & Caller, { endpoint, access, options, handle }: Route): Promise<unknown> {
   const { request, reply, actor } = ctx;
-  const query = endpoint.query && parseOrRefuse(endpoint.query, request.query);
+  const query = endpoint.query && parseQuery(endpoint.query, request.query);
+  if (endpoint.body && !options.upload && request.isMultipart()) throw multipartUnwanted();
   const sent = options.readBody ? options.readBody(request) : request.body;
   const body = endpoint.body && !options.upload ? parseOrRefuse(endpoint.body, sent ?? {}) : undefined;
   const checked = { ...ctx, params: request.params, query, body };
@@ -71,12 +79,13 @@ async function answer(ctx: RequestContext & Caller, { endpoint, access, options,
 
 function documentationOf({ endpoint, access, options }: Route): FastifySchema {
   const names = paramNamesOf(endpoint.path);
+  const querystring = shortListQueryOf(endpoint) ?? endpoint.query;
   return {
     summary: endpoint.summary,
     description: `Access: ${access}`,
     security: access === "anyone" ? [] : [{ bearer: [] }],
     ...(names.length > 0 && { params: z.object(Object.fromEntries(names.map((name) => [name, z.string()]))) }),
-    ...(endpoint.query && { querystring: endpoint.query }),
+    ...(querystring && { querystring }),
     ...(endpoint.body && { body: endpoint.body }),
     ...(options.upload && { consumes: ["multipart/form-data"] }),
     response: { [endpoint.status ?? 200]: endpoint.response ?? z.string(), "4xx": refusalBodySchema },
@@ -85,6 +94,7 @@ function documentationOf({ endpoint, access, options }: Route): FastifySchema {
 
 export function mountRoute(app: FastifyInstance, services: Context, route: Route): void {
   const { endpoint, options } = route;
+  const isShortList = shortListQueryOf(endpoint) !== null;
   const callers = new WeakMap<FastifyRequest, Caller>();
   app.route({
     method: endpoint.method,
@@ -96,7 +106,8 @@ export function mountRoute(app: FastifyInstance, services: Context, route: Route
       const language = languageOf(request.headers["accept-language"]);
       const ctx = { ...services, ...callers.get(request), request, reply, language };
       try {
-        return await answer(ctx, route);
+        const result = await answer(ctx, route);
+        return isShortList ? cutShortList(result as List<unknown>, request.query) : result;
       } catch (error) {
         if (!(error instanceof Refusal) || !options.whenRefused) throw error;
         reply.code(error.status);

@@ -1,3 +1,4 @@
+import { negotiate } from "@fastify/accept-negotiator";
 import { MINUTE_MS, seoulDay, type LiveTopic } from "@memorial/domain";
 import { LRUCache } from "lru-cache";
 import { promisify } from "node:util";
@@ -75,7 +76,7 @@ export async function cachedPageAnswer(ctx: RequestContext, slug: string): Promi
     reply.code(304);
     return "";
   }
-  if (!/\bgzip\b(?!;\s*q=0(\.0*)?\s*(,|$))/.test(request.headers["accept-encoding"] ?? "")) return page.plain;
+  if (!negotiate(request.headers["accept-encoding"] ?? "", ["gzip"])) return page.plain;
   reply.header("content-encoding", "gzip");
   return page.gzipped;
 }

@@ -9,11 +9,10 @@ import {
   type GuestCondolence,
   type Refusal,
 } from "@memorial/domain";
-import type { FastifyRequest } from "fastify";
 import { recordGuestCondolence } from "../../condolences";
 import { spend, type Allowance } from "../../lib/allowance";
-import { route, type RequestContext } from "../../lib/http";
-import { isFormPost, pageAnswer, redirectAnswer, refusalPage } from "../../pages";
+import { networkOf, route, type RequestContext } from "../../lib/http";
+import { isFormPost, pageAnswer, redirectAnswer, refusalPage, withTicks } from "../../pages";
 import { pagePathOf } from "../read";
 import type { RECEIPTS } from "./guest-book";
 import { noticePage } from "./notice-page";
@@ -21,15 +20,6 @@ import { publishedRow, viewOf } from "./view";
 
 const POSTS_FROM_ONE_ADDRESS: Allowance = { name: "guest posts", most: LIMITS.guestPostsAnHour, windowMs: HOUR_MS };
 const SAME_POST: Allowance = { name: "same guest post", most: 1, windowMs: 2 * MINUTE_MS };
-
-const fieldsOf = (request: FastifyRequest) => (request.body ?? {}) as Record<string, unknown>;
-
-function readBody(request: FastifyRequest): unknown {
-  if (!isFormPost({ request })) return request.body;
-  const fields = fieldsOf(request);
-  const isTicked = (name: string) => ["true", "on", "1", "yes"].includes(String(fields[name]));
-  return { ...fields, familyOnly: isTicked("familyOnly"), consent: isTicked("consent") };
-}
 
 /** The page carries no token, being the same for all, so a second tap is known by its sender and its words. */
 async function isSecondTap(ctx: RequestContext, sender: string, guest: GuestCondolence): Promise<boolean> {
@@ -46,7 +36,7 @@ async function showFormAgain(ctx: RequestContext, refusal: Refusal): Promise<str
   if (!isFormPost(ctx)) return undefined;
   if (refusal.status === 404) return refusalPage(ctx, refusal);
   const row = await publishedRow(ctx, (ctx.request.params as { slug: string }).slug);
-  return pageAnswer(ctx, noticePage(await viewOf(ctx, row), { typed: fieldsOf(ctx.request), refusal }));
+  return pageAnswer(ctx, noticePage(await viewOf(ctx, row), { typed: { ...(ctx.request.body as object) }, refusal }));
 }
 
 export const guestPostRoute = route(
@@ -55,7 +45,7 @@ export const guestPostRoute = route(
   async (ctx) => {
     const { hallId, status, publicSlug } = await publishedRow(ctx, ctx.params.slug);
     if (status === "archived") throw hallArchived();
-    const sender = `${hallId} ${ctx.request.ip}`;
+    const sender = `${hallId} ${networkOf(ctx.request)}`;
     if (!(await isSecondTap(ctx, sender, ctx.body))) {
       await recordGuestCondolence(ctx, hallId, ctx.body);
       // Last, since a whole room waits on this one row until the commit.
@@ -64,5 +54,5 @@ export const guestPostRoute = route(
     }
     return isFormPost(ctx) ? redirectAnswer(ctx, `${pagePathOf(publicSlug)}#${receiptFor(ctx.body)}`) : DONE;
   },
-  { readBody, whenRefused: showFormAgain },
+  { readBody: withTicks("familyOnly", "consent"), whenRefused: showFormAgain },
 );
