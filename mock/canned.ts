@@ -5,11 +5,12 @@ import { thank } from "./features/thanks";
 import type { Store } from "./store";
 
 export const PHONES = { admin: "01000000001", family: "01000000002", pastFamily: "01000000003" };
+export const EMAILS = { admin: "admin@example.com", family: "family@example.com" };
 
 const GIFTS = [
   { id: "towels", name: "수건 세트", description: "면 수건 두 장", price: 15_000 },
   { id: "tea", name: "녹차 세트", description: "잎차 한 통", price: 25_000 },
-  { id: "honey", name: "벌꿀", description: "아카시아 꿀 한 병", price: 35_000 },
+  { id: "honey", name: "벌꿀", description: "아카시아 꿀 한 병", price: 35_000, examplePrice: true },
 ];
 
 /** A funeral that is on now and one that is over. The names are those of folk tales and sample forms. */
@@ -19,7 +20,7 @@ export function fillWithCannedHalls(store: Store) {
   store.gifts.push(
     ...GIFTS.map((gift) => ({ ...gift, imageUrl: `${store.url}/pictures/gift-${gift.id}.jpg`, active: true })),
   );
-  const admin = Object.assign(store.person(PHONES.admin, "김직원"), { role: "admin" as const });
+  const admin = Object.assign(store.person(PHONES.admin, "김직원"), { role: "admin" as const, email: EMAILS.admin });
 
   function funeral(deceasedName: string, room: string, daysAgo: number, chiefMournerPhone: string, name: string) {
     const startDate = addDays(seoulDay(new Date()), -daysAgo);
@@ -50,4 +51,5 @@ export function fillWithCannedHalls(store: Store) {
     recipients: [{ phone: "01000000011" }],
   });
   funeral("홍길동", "특1호실", 0, PHONES.family, "홍상주");
+  store.person(PHONES.family).email = EMAILS.family;
 }

@@ -1,9 +1,10 @@
 import * as domain from "@memorial/domain";
+import { execFileSync } from "node:child_process";
 import sharp from "sharp";
-import { afterAll, describe, expect, test } from "vitest";
+import { afterAll, describe, expect, test, vi } from "vitest";
 import { createClient, newPhone, serverForThisFile } from "../server/test/support";
 import { codeSentTo } from "../server/test/support/codes";
-import { PHONES } from "./canned";
+import { EMAILS, PHONES } from "./canned";
 import { CODE } from "./features/sign-in";
 import { startMock } from "./server";
 
@@ -24,6 +25,12 @@ const SERVERS = [
 const today = domain.seoulDay(new Date());
 const MOURNER = { name: "홍상주", relation: "아들" };
 const ACCOUNT = { bank: "004", number: "0000-0000-0000", holder: "홍상주" };
+const clipOf = (seconds) =>
+  execFileSync("ffmpeg", [
+    ..."-v error -f lavfi -i color=size=64x48:rate=1 -f mp4 -movflags frag_keyframe+empty_moov -t".split(" "),
+    `${seconds}`,
+    "-",
+  ]);
 const verdict = ({ status, body }) => `${status} ${body.error?.code ?? "ok"}`;
 
 describe.each(SERVERS)("$name", async ({ url, adminPhone, codeFor }) => {
@@ -50,6 +57,24 @@ describe.each(SERVERS)("$name", async ({ url, adminPhone, codeFor }) => {
     const tries = [];
     while (tries.length < 6) tries.push(verdict(await nobody.post("/auth/verify", { identifier, code: "111111" })));
     expect(tries).toEqual([...Array(5).fill("400 wrong_code"), "429 sign_in_locked"]);
+  });
+
+  test("signs in with an e-mail address that its owner has proved", async () => {
+    const { id, family } = await newHall();
+    const email = `${id}@example.com`;
+    const code = await codeFor(email, () => family.post("/me/email/code", { email }));
+    expect(verdict(await family.post("/me/email", { email, code }))).toBe("200 ok");
+    expect((await (await signIn(email)).get("/me")).body).toMatchObject({ email, hallIds: [id] });
+  });
+
+  test("pages a short list only when it is asked to, and reads a blank value as none", async () => {
+    const banks = async (query) => (await nobody.get(`/banks?${query}`)).body;
+    const [whole, first] = [await banks("limit=&cursor="), await banks("limit=20")];
+    const rest = await banks(`limit=20&cursor=${first.nextCursor}`);
+    expect([first.items.length, rest.nextCursor, whole.nextCursor]).toEqual([20, null, null]);
+    expect([...first.items, ...rest.items]).toEqual(whole.items);
+    expect(verdict(await nobody.get("/banks?limit=301"))).toBe("400 invalid_input");
+    expect(verdict(await admin.get("/halls?q=&status=&limit=&cursor="))).toBe("200 ok");
   });
 
   test("answers every read of a hall in its declared shape", async () => {
@@ -121,6 +146,8 @@ describe.each(SERVERS)("$name", async ({ url, adminPhone, codeFor }) => {
       return family.post("/media", form);
     };
     expect(verdict(await upload("just words"))).toBe("415 not_media");
+    expect(verdict(await upload(clipOf(90)))).toBe("400 video_too_long");
+    expect((await upload(clipOf(3))).body).toMatchObject({ kind: "video", durationSec: 3, width: 64, height: 48 });
     const { body: photo } = await upload(
       await sharp({ create: { width: 640, height: 480, channels: 3, background: "#789" } })
         .jpeg()
@@ -153,6 +180,34 @@ describe.each(SERVERS)("$name", async ({ url, adminPhone, codeFor }) => {
     expect(halls.find(({ hallId }) => hallId === id).gifts).toEqual({ count: 1, sum: 15_000 });
   });
 
+  test("feeds a paired display, until a message is hidden or the display is unpaired", async () => {
+    const { path, publish } = await newHall();
+    const { publicSlug } = (await publish()).body;
+    const { pairCode } = (await admin.post(`${path}/displays`, {})).body;
+    const display = createClient(url, (await nobody.post("/display/pair", { pairCode })).body.token);
+    const stream = await display.listen("/display/events");
+    const showing = () => stream.events.findLast(({ name }) => name === "feed").messages;
+    await nobody.post(`/n/${publicSlug}/condolences`, { kind: "message", name: "성춘향", body: "편히 쉬세요" });
+    await expect
+      .poll(showing)
+      .toEqual([{ id: expect.any(String), name: "성춘향", relation: null, body: "편히 쉬세요" }]);
+    await admin.patch(`/condolences/${showing()[0].id}`, { hidden: true });
+    await expect.poll(showing).toEqual([]);
+    expect((await display.get("/display/feed")).body).toMatchObject({ hall: { room: "1호실" }, messages: [] });
+
+    await admin.delete(`/displays/${(await admin.get(`${path}/monitor`)).body.displays[0].id}`);
+    await expect.poll(() => stream.ended).toBe(true);
+    expect(verdict(await display.get("/display/feed"))).toBe("401 sign_in_needed");
+  });
+
+  test("marks an example price until an admin saves it", async () => {
+    const honey = async () => (await admin.get("/gift-items")).body.items.find(({ id }) => id === "honey");
+    await admin.patch("/gift-items/honey", { active: true });
+    expect((await honey()).examplePrice).toBe(true);
+    await admin.patch("/gift-items/honey", { price: (await honey()).price });
+    expect((await honey()).examplePrice).toBe(false);
+  });
+
   test("takes a pairing code once", async () => {
     const { path } = await newHall();
     const { pairCode } = (await admin.post(`${path}/displays`, {})).body;
@@ -171,6 +226,14 @@ describe("the mock alone", async () => {
   test("delivers an order by its timer", async () => {
     const steps = async () => (await family.get(`${path}/orders`)).body.items[0].history.map(({ status }) => status);
     await expect.poll(steps).toEqual(["address_pending", "ordered", "shipped", "delivered"]);
+  });
+
+  test("signs its canned people in by e-mail, with a code that lasts ten minutes", async () => {
+    const verify = () => nobody.post("/auth/verify", { identifier: EMAILS.admin, code: CODE });
+    await nobody.post("/auth/code", { identifier: EMAILS.admin });
+    vi.setSystemTime(Date.now() + domain.LIMITS.signInCodeMs);
+    const late = await verify().finally(vi.useRealTimers);
+    expect([verdict(late), (await verify()).body.role]).toEqual(["400 code_expired", "admin"]);
   });
 
   test("fails the named call as often as it was asked to", async () => {

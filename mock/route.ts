@@ -1,13 +1,17 @@
 import {
+  cutShortList,
   forbidden,
   languageOf,
   notFound,
   parseOrRefuse,
+  parseQuery,
   refusalFor,
+  shortListQueryOf,
   signInNeeded,
   type Endpoint,
   type InputOf,
   type Language,
+  type List,
   type LiveTopic,
   type Permission,
   type ResponseOf,
@@ -85,10 +89,11 @@ export const routesAbout =
         ...admitted,
         language: languageOf(request.headers["accept-language"]),
         params: request.params,
-        query: endpoint.query && parseOrRefuse(endpoint.query, request.query),
+        query: endpoint.query && parseQuery(endpoint.query, request.query),
         body: endpoint.body && parseOrRefuse(endpoint.body, request.body ?? {}),
       } as unknown as CallWith<A> & InputOf<E>);
       if (admitted.hall && endpoint.method !== "GET") store.publish(admitted.hall, topic);
-      return endpoint.response ? endpoint.response.parse(answer) : answer;
+      const shaped = endpoint.response ? endpoint.response.parse(answer) : answer;
+      return shortListQueryOf(endpoint) ? cutShortList(shaped as List<unknown>, request.query) : shaped;
     },
   });

@@ -27,7 +27,7 @@ export interface Hall extends domain.EditedFacts, Row<Omit<domain.Hall, "standin
   orders: Row<domain.TrackedOrder>[];
   addOns: Row<Pick<domain.Sale, "id" | "price" | "settlement" | "createdAt"> & { kind: domain.AddOn }>[];
   pairing: domain.Monitor["pairing"];
-  displays: { id: string; lastSeen: string }[];
+  displays: { id: string; token: string; lastSeen: string }[];
 }
 
 export class Store {

@@ -34,6 +34,9 @@ export function advanceOrders(store: Store, hall: Hall) {
   }
 }
 
+export const withdraw = (order: TrackedOrder) =>
+  Object.assign(order, advanceOrder(order, "cancel", new Date()), { cancelReason: "withdrawn" as const });
+
 const remindable = (hall: Hall) => hall.orders.filter((order) => !reminderRefusal(order, new Date()));
 
 function remind(order: TrackedOrder) {
@@ -56,10 +59,7 @@ export const deliveryRoutes = [
     remindable: remindable(hall).length,
   })),
   route(getOrder, "hall.read", ({ hall, params }) => byId(hall.orders, params.id)),
-  route(cancelOrder, "orders.finish", ({ hall, params }) => {
-    const order = byId(hall.orders, params.id);
-    return Object.assign(order, advanceOrder(order, "cancel", new Date()), { cancelReason: "withdrawn" as const });
-  }),
+  route(cancelOrder, "orders.finish", ({ hall, params }) => withdraw(byId(hall.orders, params.id))),
   route(remindRecipient, "orders.finish", ({ hall, params }) => remind(byId(hall.orders, params.id))),
   route(remindAllRecipients, "orders.finish", ({ hall }) => ({ reminded: remindable(hall).map(remind).length })),
 ];

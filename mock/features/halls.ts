@@ -3,7 +3,6 @@ import {
   createHall,
   getHall,
   HALL_DEEDS,
-  LIMITS,
   listHallHistory,
   listHalls,
   listRoomBookings,
@@ -15,13 +14,12 @@ import {
   wholeList,
   type HallDetail,
   type HistorySubject,
-  type LiveEvent,
   type NewHall,
   type Wording,
 } from "@memorial/domain";
-import { PassThrough } from "node:stream";
 import { routesAbout, standingIn, type HallCall } from "../route";
 import { byId, matches, newRow, now, page, refuseIf, type Hall, type Person, type Store } from "../store";
+import { eventStream } from "../stream";
 
 const route = routesAbout("hall");
 
@@ -95,21 +93,6 @@ function detailOf(hall: Hall, person: Person): HallDetail {
   };
 }
 
-function eventStream({ store, hall, person, reply }: HallCall) {
-  const stream = new PassThrough();
-  const send = (name: string, data = {}) =>
-    stream.writable && stream.write(`event: ${name}\ndata: ${JSON.stringify(data)}\n\n`);
-  const onChange = (event: LiveEvent) => (hall.members.has(person) ? send("change", event) : stream.end());
-  const heartbeat = setInterval(() => send("heartbeat"), LIMITS.heartbeatMs);
-  store.events.on(hall.id, onChange);
-  reply.type("text/event-stream; charset=utf-8").raw.once("close", () => {
-    clearInterval(heartbeat);
-    store.events.off(hall.id, onChange);
-  });
-  send("ready");
-  return stream;
-}
-
 export const hallRoutes = [
   route(listHalls, "signedIn", ({ store, person, query }) => {
     const halls = store
@@ -153,5 +136,12 @@ export const hallRoutes = [
       query,
     ),
   ),
-  route(streamHallEvents, "hall.read", eventStream),
+  route(streamHallEvents, "hall.read", (call) =>
+    eventStream(call, {
+      hall: call.hall,
+      hasAccess: () => call.hall.members.has(call.person),
+      onOpen: (send) => send("ready"),
+      onEvent: (send, event) => send("change", event),
+    }),
+  ),
 ];

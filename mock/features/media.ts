@@ -7,6 +7,7 @@ import {
   notMedia,
   parseOrRefuse,
   refusalForCount,
+  refusalForFile,
   removeMedia,
   reorderMedia,
   uploadFieldsSchema,
@@ -14,6 +15,7 @@ import {
   wholeList,
   type MediaItem,
 } from "@memorial/domain";
+import { ALL_FORMATS, BufferSource, Input } from "mediabunny";
 import sharp from "sharp";
 import { keepFile, readUpload } from "../files";
 import { routesAbout, seatAt } from "../route";
@@ -21,14 +23,22 @@ import { byId, newRow, refuseIf, type Hall } from "../store";
 
 const route = routesAbout("media");
 
-/** There is no ffprobe here, so every clip counts as this. */
-const ANY_CLIP = { width: 1280, height: 720, durationSec: 10 };
-
 export const mediaOf = (hall: Hall, onsite = false) =>
   hall.media.filter(({ kind }) => (kind === "onsite") === onsite).sort((one, other) => one.order - other.order);
 
+async function measureClip(bytes: Buffer, name: string) {
+  const clip = new Input({ source: new BufferSource(bytes), formats: ALL_FORMATS });
+  const facts = Promise.all([clip.getFirstTimestamp(), clip.computeDuration(), clip.getPrimaryVideoTrack()]);
+  const [start, end, picture] = await facts.catch(() => Promise.reject(damagedFile(name)));
+  const seconds = end - Math.max(0, start);
+  if (!picture) throw notMedia(name);
+  refuseIf(refusalForFile({ name, seconds }));
+  const [width, height] = await Promise.all([picture.getDisplayWidth(), picture.getDisplayHeight()]);
+  return { width, height, durationSec: Math.max(1, Math.round(seconds)) };
+}
+
 async function measure({ type, bytes, name }: Awaited<ReturnType<typeof readUpload>>) {
-  if (type.startsWith("video/")) return ANY_CLIP;
+  if (type.startsWith("video/")) return measureClip(bytes, name);
   if (!type.startsWith("image/")) throw notMedia(name);
   const { autoOrient } = await sharp(bytes)
     .metadata()

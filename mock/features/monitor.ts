@@ -2,7 +2,9 @@ import {
   BLANK_FEED,
   createPairCode,
   DISPLAY_MESSAGES,
+  displayFeedSchema,
   DONE,
+  getDisplayFeed,
   getMonitor,
   isDisplayOnline,
   makePairCode,
@@ -10,13 +12,16 @@ import {
   PAIR_CODE_MS,
   pairDisplay,
   secondsOnDisplay,
+  signInNeeded,
+  streamDisplayFeed,
   unpairDisplay,
   wrongPairCode,
   type DisplayFeed,
 } from "@memorial/domain";
 import { randomInt, randomUUID } from "node:crypto";
-import { routesAbout, type HallCall } from "../route";
+import { routesAbout, tokenOf, type HallCall } from "../route";
 import { now, type Hall } from "../store";
+import { eventStream } from "../stream";
 import { mediaOf } from "./media";
 import { isSold, sellOnce } from "./sales";
 
@@ -35,11 +40,20 @@ function feedOf(hall: Hall): DisplayFeed {
   const messages = hall.condolences.filter(
     ({ kind, hidden, familyOnly }) => kind === "message" && !hidden && !familyOnly,
   );
-  return {
+  return displayFeedSchema.parse({
     hall: { ...hall, portraitUrl: hall.notice.portraitUrl, noticeQr: null, secondsLeft },
     playlist: film?.url ? [{ id: film.id, kind: "memorial", url: film.url }, ...footage] : footage,
     messages: messages.slice(0, DISPLAY_MESSAGES),
-  };
+  });
+}
+
+/** The display whose token this is, now marked as seen. */
+function seeDisplay({ store, request }: Pick<HallCall, "store" | "request">) {
+  for (const hall of store.halls) {
+    const display = hall.displays.find(({ token }) => token === tokenOf(request));
+    if (display) return { hall, display: Object.assign(display, { lastSeen: now() }) };
+  }
+  throw signInNeeded();
 }
 
 export const monitorRoutes = [
@@ -67,11 +81,25 @@ export const monitorRoutes = [
     const hall = store.halls.find((each) => waitingCode(each)?.pairCode === body.pairCode);
     if (!hall) throw wrongPairCode();
     hall.pairing = null;
-    hall.displays.push({ id: randomUUID(), lastSeen: now() });
+    const token = randomUUID();
+    hall.displays.push({ id: randomUUID(), token, lastSeen: now() });
     sellOnce(store, hall, "monitor");
     store.publish(hall, "monitor");
-    return { token: randomUUID() };
+    return { token };
   }),
+  route(getDisplayFeed, "anyone", (call) => feedOf(seeDisplay(call).hall)),
+
+  route(streamDisplayFeed, "anyone", (call) => {
+    const { hall, display } = seeDisplay(call);
+    return eventStream(call, {
+      hall,
+      hasAccess: () => hall.displays.includes(display),
+      onOpen: (send) => send("feed", feedOf(hall)),
+      onEvent: (send) => send("feed", feedOf(hall)),
+      onHeartbeat: () => (display.lastSeen = now()),
+    });
+  }),
+
   route(unpairDisplay, "monitor.unpair", ({ hall, params }) => {
     hall.displays = hall.displays.filter(({ id }) => id !== params.id);
     return DONE;

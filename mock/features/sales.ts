@@ -1,5 +1,6 @@
 import {
   addUpCharges,
+  canCancel,
   getAddOnPrices,
   getHallCharges,
   getSales,
@@ -15,6 +16,7 @@ import {
 } from "@memorial/domain";
 import { routesAbout, type HallCall, type SignedInCall } from "../route";
 import { byId, newRow, page, refuseIf, type Hall, type Store } from "../store";
+import { withdraw } from "./deliveries";
 
 const route = routesAbout("orders");
 
@@ -59,7 +61,11 @@ export const salesRoutes = [
       call.query,
     ),
   ),
-  route(settleOrder, "sales.settle", settle),
+  route(settleOrder, "sales.settle", (call) => {
+    const order = byId(call.hall.orders, call.params.id);
+    if (call.body.settlement === "refunded" && canCancel(order.status)) withdraw(order);
+    return settle(call);
+  }),
   route(settleAddOn, "sales.settle", settle),
   route(getHallCharges, "hall.read", ({ hall }) => addUpCharges(salesOf(hall))),
   route(getAddOnPrices, "admin", ({ store }) => store.prices),

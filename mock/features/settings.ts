@@ -7,7 +7,7 @@ export const settingsRoutes = [
   route(getInstallation, "anyone", ({ store }) => ({
     funeralHome: store.funeralHome,
     trial: true,
-    emailSignIn: false,
+    emailSignIn: true,
   })),
   route(saveFuneralHome, "admin", ({ store, body }) => (store.funeralHome = body)),
   route(listStaff, "admin", ({ store, person }) => {

@@ -97,7 +97,9 @@ export const thanksRoutes = [
     store.gifts.push(gift);
     return gift;
   }),
-  route(updateGiftItem, "admin", ({ store, params, body }) => Object.assign(byId(store.gifts, params.id), body)),
+  route(updateGiftItem, "admin", ({ store, params, body }) =>
+    Object.assign(byId(store.gifts, params.id), body, body.price !== undefined && { examplePrice: false }),
+  ),
   route(setGiftPicture, "admin", async ({ store, params, request }) =>
     Object.assign(byId(store.gifts, params.id), { imageUrl: await keepPicture(store, request) }),
   ),
