@@ -5,6 +5,7 @@ import { OUTBOX_FILE } from "../lib/gateways/outbox";
 import { startServer, type RunningServer } from "../server";
 import { setupLink } from "../settings";
 import type { Invocation } from "./commands";
+import { takeReadinessCall } from "./readiness";
 
 async function announce({ services, url }: RunningServer) {
   const { publicUrl, dataDir, smsUrl, isPublic, trial } = services.settings;
@@ -25,6 +26,7 @@ async function announce({ services, url }: RunningServer) {
 }
 
 async function runUntilStopped({ settings, signal }: Invocation, parts: { http: boolean; worker: boolean }) {
+  const reportReady = takeReadinessCall();
   const server = await startServer(settings, parts);
   const { log } = server.services;
   try {
@@ -32,6 +34,7 @@ async function runUntilStopped({ settings, signal }: Invocation, parts: { http: 
     if (parts.http) await announce(server);
     else if (log.isLevelEnabled("info")) log.info("working");
     else console.log("The worker is running. Press Ctrl-C to stop.");
+    reportReady();
     if (!signal.aborted) await once(signal, "abort");
     log.info("stopping");
   } finally {
