@@ -1,8 +1,29 @@
+import { renameSync } from "node:fs";
+import { statfs } from "node:fs/promises";
 import pg from "pg";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
+import { mediaFolder } from "../../src/lib/storage";
 import { serverForThisFile } from "../support";
 
+vi.mock("node:fs/promises", { spy: true });
+
 const server = await serverForThisFile({ worker: false });
+
+test("health tells of a disk that is nearly full", async () => {
+  vi.mocked(statfs).mockResolvedValueOnce({ bavail: 1000, bsize: 4096 });
+  expect(await server.nobody.get("/health")).toMatchObject({
+    status: 200,
+    body: { status: "degraded", disk: { status: "low", freeBytes: 4_096_000 } },
+  });
+});
+
+test("health is 503 while the media folder is gone", async () => {
+  const media = mediaFolder(server.services.settings);
+  renameSync(media, `${media}.away`);
+  const during = await server.nobody.get("/health");
+  renameSync(`${media}.away`, media);
+  expect(during).toMatchObject({ status: 503, body: { status: "down", disk: { status: "down" } } });
+});
 
 test("health tells of a backlog that no worker takes", async () => {
   await server.services.jobStore.createQueue("unattended");

@@ -6,7 +6,7 @@ import { queueMessages } from "../../src/lib/outgoing";
 import { openServices } from "../../src/lib/services";
 import { readSettings } from "../../src/lib/settings";
 import { createClient, newPhone, peopleOn } from "../support";
-import { databasePid, killOutright, withDescendants } from "../support/processes";
+import { databasePid, killOutright, stillRunning, withDescendants } from "../support/processes";
 import { create, download, finished, flat, uploaded } from "../video/support";
 import { scratchForThisFile } from "./scratch";
 
@@ -115,9 +115,26 @@ test("a worker that stops hands its job to another, without using up a try", asy
   await second.stop();
 });
 
+test("workers that are stopped amid a render hand it back, and another ends it", { timeout: 300_000 }, async () => {
+  const photo = await uploaded(family, hall.id, await flat("plum").jpeg().toBuffer());
+  const { id } = (await create(family, hall.id, [photo])).body;
+  await expect.poll(async () => (await family.get(`/videos/${id}`)).body.state, { interval: 10 }).toBe("rendering");
+  // A worker may be the one that brought the database back.
+  const started = withDescendants(workers.map(({ pid }) => pid));
+  const database = withDescendants([databasePid(settings.DATA_DIR)]);
+  const endings = await Promise.all(workers.map((worker) => worker.stop()));
+  expect(endings.map(({ code }) => code)).toEqual([0, 0]);
+  const held = "select id from pgboss.job where name = 'video-render' and (state = 'active' or retry_count > 0)";
+  expect((await services.pool.query(held)).rows).toEqual([]);
+  await expect.poll(() => stillRunning(started).filter((pid) => !database.includes(pid))).toEqual([]);
+
+  workers.push(scratch.start(["worker"], settings));
+  expect((await finished(family, id)).state).toBe("ready");
+});
+
 test("each stops cleanly, and the last one stops the database", async () => {
   await services.close();
   const endings = await Promise.all([...servers, ...workers].map((command) => command.stop()));
-  expect(endings.map(({ code }) => code)).toEqual([0, 0, 0, 0]);
+  expect(endings.map(({ code }) => code)).toEqual([0, 0, 0, 0, 0]);
   expect(databasePid(settings.DATA_DIR)).toBeUndefined();
 });
