@@ -1,10 +1,10 @@
 import { explainFields, formatPhone, LIMITS, line, phoneSchema, Refusal } from "@memorial/domain";
 import { z } from "zod";
-import { openServices } from "../lib/services";
 import { StartupError } from "../lib/startup-error";
 import { addAdmin } from "../settings";
 import type { Invocation } from "./commands";
 import { UsageError } from "./explain";
+import { withServices } from "./installation";
 
 const adminSchema = z.object({
   phone: phoneSchema,
@@ -20,14 +20,9 @@ export async function adminAdd({ settings, operand, options: { email, name } }: 
       reasons.map(([field, reason]) => `Check the ${field}: ${reason.en.replace(/\.?$/, ".")}`).join(" "),
     );
   }
-  const services = await openServices(settings);
-  try {
-    await addAdmin(services, parsed.data);
-  } catch (error) {
+  await withServices(settings, (services) => addAdmin(services, parsed.data)).catch((error: unknown) => {
     throw error instanceof Refusal ? new StartupError(error.toBody("en").error.message) : error;
-  } finally {
-    await services.close();
-  }
+  });
   console.log(
     `${formatPhone(parsed.data.phone)} is an admin in ${settings.dataDir}, and can sign in with that number.`,
   );

@@ -1,22 +1,16 @@
 import { existsSync, statSync } from "node:fs";
-import { join, resolve } from "node:path";
+import { resolve } from "node:path";
 import { checkFiles, restoreBackup, writeBackup, type Damage } from "../backup";
-import { openSecrets, SECRETS_FILE } from "../lib/secrets";
-import { openServices, type Services } from "../lib/services";
+import { openSecrets } from "../lib/secrets";
+import type { Services } from "../lib/services";
 import type { Settings } from "../lib/settings";
 import { StartupError } from "../lib/startup-error";
 import type { Invocation } from "./commands";
+import { requireInstallation, withServices } from "./installation";
 
-/** A mistyped DATA_DIR must not pass for a sound installation, or give an empty backup. */
-function requireInstallation(settings: Settings) {
-  if (!statSync(join(settings.dataDir, SECRETS_FILE), { throwIfNoEntry: false }))
-    throw new StartupError(`There is no installation in ${settings.dataDir}. Check DATA_DIR.`);
-}
-
-async function withInstallation<Result>(settings: Settings, use: (services: Services) => Promise<Result>) {
+function withInstallation<Result>(settings: Settings, use: (services: Services) => Promise<Result>) {
   requireInstallation(settings);
-  const services = await openServices(settings);
-  return use(services).finally(() => services.close());
+  return withServices(settings, use);
 }
 
 function reportDamage(damage: Damage[], files: number) {

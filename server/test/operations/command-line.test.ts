@@ -1,11 +1,12 @@
 import { once } from "node:events";
-import { existsSync, writeFileSync } from "node:fs";
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import { request } from "node:http";
+import { join } from "node:path";
 import { describe, expect, test } from "vitest";
 import { openSecrets } from "../../src/lib/secrets";
 import { openServices } from "../../src/lib/services";
 import { readSettings } from "../../src/lib/settings";
-import { createClient, peopleOn } from "../support";
+import { createClient, newDatabaseUrl, peopleOn } from "../support";
 import { runCommand } from "../support/command";
 import { databasePid, killOutright, stillRunning, withDescendants } from "../support/processes";
 import { scratchForThisFile } from "./scratch";
@@ -94,6 +95,25 @@ test("admin add works whether or not the server runs, and ends the offer to set 
 test("vendor-key prints the key that the server expects", async () => {
   const { vendorKey } = await openSecrets(readSettings({ DATA_DIR }));
   expect(await runCommand(["vendor-key"], { DATA_DIR })).toEqual({ code: 0, output: `${vendorKey}\n` });
+});
+
+test("a forgotten DATABASE_URL is refused, and gives no empty backup", async () => {
+  const settings = { DATA_DIR: scratch.path("own database") };
+  const addAdmin = ["admin", "add", "01012345678"];
+  expect((await runCommand(addAdmin, { ...settings, DATABASE_URL: await newDatabaseUrl() })).code).toBe(0);
+  for (const args of [["backup", scratch.path("empty.tar")], addAdmin])
+    expect(await runCommand(args, settings)).toEqual({ code: 1, output: expect.stringContaining("Set DATABASE_URL") });
+});
+
+test("systemd is told once that the server is ready", async () => {
+  const bin = scratch.path("bin");
+  const told = join(bin, "told");
+  mkdirSync(bin);
+  writeFileSync(join(bin, "systemd-notify"), `#!/bin/sh\necho "$NOTIFY_SOCKET $1" >> '${told}'`, { mode: 0o755 });
+  const NOTIFY_SOCKET = scratch.path("notify");
+  const server = await scratch.serve({ DATA_DIR, NOTIFY_SOCKET, PATH: `${bin}:${process.env.PATH}` });
+  await server.stop();
+  expect(readFileSync(told, "utf8")).toBe(`${NOTIFY_SOCKET} --ready\n`);
 });
 
 test("after kill -9 of the server alone, the next start takes over its database", async () => {

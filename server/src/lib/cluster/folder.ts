@@ -42,8 +42,10 @@ function shorten(path: string, descriptor: number): { shortPath: string; scratch
   return { shortPath: join(scratch, "db"), scratch };
 }
 
+export const clusterPath = (dataDir: string) => resolve(dataDir, "postgres");
+
 export function openClusterFolder(dataDir: string): ClusterFolder {
-  const path = resolve(dataDir, "postgres");
+  const path = clusterPath(dataDir);
   mkdirSync(path, { recursive: true, mode: 0o700 });
   const account = accountFor(path);
   if (account) chownSync(path, account.uid, account.gid);

@@ -12,6 +12,7 @@ import {
   SUPERUSER,
 } from "./postmaster";
 
+export { clusterPath } from "./folder";
 export { findPostgresProgram, postgresProgram } from "./programs";
 
 const DATABASE = "memorial";
