@@ -17,7 +17,7 @@ import type { z } from "zod";
 import { currentLanguage } from "@/locales";
 import type { CallError } from "@/services/call-error";
 import { Chips, type ChoiceProps } from "./Choices";
-import { DateField, TimeField, type DateFieldProps } from "./DateField";
+import { DateField, type DateFieldProps } from "./DateField";
 import { TextField, type TextFieldProps } from "./TextField";
 
 /** Checks a form with the server's own schema, and gives the server's own reasons. */
@@ -94,24 +94,13 @@ export function FormTextField<Input extends FieldValues, Output>({
   );
 }
 
-type BoundMoment<Input extends FieldValues, Output> = Bound<Input, Output> & Omit<DateFieldProps, "value" | "onChange">;
-
 export function FormDateField<Input extends FieldValues, Output>({
   control,
   name,
   ...props
-}: BoundMoment<Input, Output>) {
+}: Bound<Input, Output> & Omit<DateFieldProps, "value" | "onChange">) {
   const { field, shared } = useBinding({ control, name });
   return <DateField {...props} {...shared} onChange={field.onChange} />;
-}
-
-export function FormTimeField<Input extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: BoundMoment<Input, Output>) {
-  const { field, shared } = useBinding({ control, name });
-  return <TimeField {...props} {...shared} onChange={field.onChange} />;
 }
 
 export function FormChips<Input extends FieldValues, Output>({

@@ -11,15 +11,7 @@ export { confirmDiscard } from "./discard";
 export { Dock, type DockItem } from "./Dock";
 export { FieldFrame } from "./FieldFrame";
 export { Figures } from "./Figures";
-export {
-  FormChips,
-  FormDateField,
-  FormTextField,
-  FormTimeField,
-  schemaResolver,
-  showFieldErrors,
-  useSchemaForm,
-} from "./form";
+export { FormChips, FormDateField, FormTextField, schemaResolver, showFieldErrors, useSchemaForm } from "./form";
 export { FormSheet } from "./FormSheet";
 export { Icon, type IconName } from "./Icon";
 export { Backdrop, Column, Divider, Inline } from "./Layout";

@@ -1,6 +1,6 @@
 import { LIMITS, type Endpoint, type RequestOf, type ResponseOf } from "@memorial/domain";
 import { randomUUID } from "expo-crypto";
-import { useEffect, useEffectEvent, useMemo } from "react";
+import { useMemo } from "react";
 import { refresh, untilRead } from "./cache";
 import { callRoute, type AnyRequest } from "./call";
 import { toCallError } from "./call-error";
@@ -113,9 +113,4 @@ export function onEditSaved<E extends Endpoint>(endpoint: E, handler: AnswerHand
   };
   answerListeners.add(listener);
   return () => void answerListeners.delete(listener);
-}
-
-export function useEditSaved<E extends Endpoint>(endpoint: E, handler: AnswerHandler<E>): void {
-  const handle = useEffectEvent(handler);
-  useEffect(() => onEditSaved(endpoint, (answer, edit) => handle(answer, edit)), [endpoint]);
 }
