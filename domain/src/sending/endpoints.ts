@@ -90,7 +90,6 @@ export const correctionOfferSchema = z.object({
   /** Null where no correction is due. */
   text: z.string().nullable(),
 });
-export type CorrectionOffer = z.infer<typeof correctionOfferSchema>;
 
 export const getCorrectionOffer = endpoint({
   method: "GET",

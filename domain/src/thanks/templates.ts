@@ -32,7 +32,6 @@ export const cardTemplateSchema = z.object({
   greeting: z.string(),
   remoteGreeting: z.string(),
 });
-export type CardTemplate = z.infer<typeof cardTemplateSchema>;
 
 export interface Greetings {
   /** For those who came. */

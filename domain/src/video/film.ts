@@ -60,7 +60,6 @@ export const videoPriceSchema = z.object({
   /** It is on the bill already, so making the video again costs nothing. */
   charged: z.boolean(),
 });
-export type VideoPrice = z.infer<typeof videoPriceSchema>;
 
 /** The opening card's "1941 – 2027". One year alone would be unclear, so it says which it is. */
 export function lifeYearsOf({ birthDate, deathDate }: { birthDate: string | null; deathDate: string | null }): string {

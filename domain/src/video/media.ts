@@ -32,7 +32,6 @@ export const uploadFieldsSchema = z.object({
   /** For a photo that lost its EXIF date when it was resized. */
   takenAt: z.iso.datetime({ offset: true }).optional(),
 });
-export type UploadFields = z.input<typeof uploadFieldsSchema>;
 
 export const mediaChangesSchema = z.object({
   /** Null or an empty text removes it. */

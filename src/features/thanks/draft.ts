@@ -79,7 +79,6 @@ export function wordsOf(draft: Draft, { faith, mournerNames }: ThanksBasis) {
     senderName: draft.senderName ?? mournerNames[0] ?? "",
   };
 }
-export type Words = ReturnType<typeof wordsOf>;
 
 /** Someone not known to have come gets the greeting that doesn't thank them for coming. */
 export const greetingKeyOf = ({ came }: Pick<Person, "came">): keyof Greetings =>
