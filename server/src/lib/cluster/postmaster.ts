@@ -18,6 +18,8 @@ const SERVER_SETTINGS = {
   fsync: "on",
   synchronous_commit: "on",
   max_connections: "200",
+  // The active halls of a large home outgrow the default. Only pages that are used take memory.
+  shared_buffers: "512MB",
   // Compiling costs more than any of our queries takes.
   jit: "off",
   // Statements and their details would put names and phone numbers in the log.
