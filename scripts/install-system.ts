@@ -73,7 +73,7 @@ async function installWithApt(needs: Need[]) {
   const packages = needs.flatMap(({ apt }) => apt).join(" ");
   const services = needs.flatMap(({ service }) => (service && !aptInstalled(service) ? [service] : [])).join(" ");
   const script = ["-c", APT_SCRIPT, "sh", packages, services];
-  const byHand = `Ask an administrator to run "apt-get install ${packages}", then try again.`;
+  const byHand = `Ask an administrator to run "apt-get update && apt-get install ${packages}", then try again.`;
   const root = process.getuid?.() === 0;
   const maySudo = () => findProgram("sudo") && (process.stdin.isTTY || spawnSync("sudo", ["-n", "true"]).status === 0);
   if (!root && !maySudo()) giveUp(`Missing: ${names(needs)}. ${byHand}`);
