@@ -30,6 +30,20 @@ async function markSeen({ db, clock }: Context, { id }: PairedDisplay) {
   await db.updateTable("displays").set({ lastSeen }).where("id", "=", id).where("lastSeen", "<", stale).execute();
 }
 
+/**
+ * Lets an open stream count as a sign of life, but only until the display gives one of its own. A television that is
+ * unplugged closes nothing, and its stream goes on taking heartbeats for a quarter of an hour.
+ */
+function vouchFor({ db, clock }: Context, { id }: PairedDisplay): () => Promise<void> {
+  let vouchedAt: string | undefined;
+  return async () => {
+    const lastSeen = clock.now().toISOString();
+    const display = db.updateTable("displays").set({ lastSeen }).where("id", "=", id);
+    const unchanged = vouchedAt ? display.where("lastSeen", "=", vouchedAt) : display;
+    if (await unchanged.returning("id").executeTakeFirst()) vouchedAt = lastSeen;
+  };
+}
+
 export const displayRoutes = [
   route(getDisplayPage, "anyone", displayPage),
 
@@ -69,14 +83,15 @@ export const displayRoutes = [
   route(streamDisplayFeed, "display", (ctx) => {
     const { hallId } = ctx.display;
     const sendFeed = async (send: SendEvent) => send("feed", await readFeed(ctx, hallId));
+    const vouch = vouchFor(ctx, ctx.display);
     return eventStream(ctx, {
       hallId,
       guardedBy: "monitor",
       checkAccess: () => identifyDisplay(ctx, ctx.request),
-      onOpen: sendFeed,
+      onOpen: (send) => vouch().then(() => sendFeed(send)),
       onEvents: (send, events) => events.some(({ topic }) => ON_DISPLAY.includes(topic)) && sendFeed(send),
       async onHeartbeat(send) {
-        await markSeen(ctx, ctx.display);
+        await vouch();
         send("heartbeat", {});
       },
     });

@@ -1,5 +1,6 @@
-import { DAY_MS, MINUTE_MS } from "@memorial/domain";
-import { expect, test } from "vitest";
+import { DAY_MS, LIMITS, MINUTE_MS } from "@memorial/domain";
+import { setTimeout as pause } from "node:timers/promises";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { recordGuestCondolence } from "../../src/condolences";
 import { transact } from "../../src/lib/context";
 import { publish } from "../../src/lib/events";
@@ -99,6 +100,25 @@ test("a display unseen for more than two minutes is offline", async () => {
   expect(await online()).toBe(false);
   await feed();
   expect(await online()).toBe(true);
+});
+
+test("an open stream keeps a display online, unless the display has been polling and stops", async () => {
+  const { display, monitor, feed } = await pairedHall();
+  vi.useFakeTimers({ toFake: ["setInterval"] });
+  onTestFinished(() => void vi.useRealTimers());
+  const stream = await display.listen("/display/events");
+  async function onlineAfterSilence() {
+    const heard = stream.events.length;
+    server.clock.advance(3 * MINUTE_MS);
+    vi.advanceTimersByTime(LIMITS.heartbeatMs);
+    while (stream.events.length === heard) await pause(5);
+    return (await monitor()).displays[0].online;
+  }
+  expect(await onlineAfterSilence()).toBe(true);
+  server.clock.advance(MINUTE_MS);
+  await feed();
+  expect(await onlineAfterSilence()).toBe(false);
+  stream.close();
 });
 
 test("a hall that is closed, or past its last day, goes blank", async () => {
