@@ -55,20 +55,6 @@ export async function queueMessages(ctx: Context, messages: NewMessage[], purpos
   return rows.map((row) => row.id);
 }
 
-/** Queues again those of the messages that failed, and returns their ids. */
-export async function retryMessages(ctx: Context, ids: string[]): Promise<string[]> {
-  if (ids.length === 0) return [];
-  const retried = await ctx.db
-    .updateTable("outgoingMessages")
-    .set({ status: "queued", failure: null, failureDetail: null, handedOverAt: null, sentAt: null })
-    .where("id", "in", ids)
-    .where("status", "=", "failed")
-    .returning("id")
-    .execute();
-  await enqueue(ctx, outgoingQueue, retried);
-  return retried.map((row) => row.id);
-}
-
 /**
  * A subquery of the ids of a hall's texts in one of the two rare statuses. Testing ids against it is many times quicker
  * than joining each to its text.

@@ -1,3 +1,4 @@
+import { isIP } from "node:net";
 import { homedir } from "node:os";
 import { join, resolve } from "node:path";
 import { z } from "zod";
@@ -5,8 +6,14 @@ import { StartupError } from "./startup-error";
 
 const urlOf = (protocol: RegExp, example: string) => z.url({ protocol, error: `must be a URL such as ${example}` });
 
+const isProxy = (entry: string) =>
+  isIP(entry.trim().replace(/\/.*/, "")) > 0 || ["loopback", "linklocal", "uniquelocal"].includes(entry.trim());
+
 const environmentSchema = z.object({
-  HOST: z.string().default("127.0.0.1"),
+  HOST: z
+    .string()
+    .refine((host) => URL.canParse(originOf(host, 0)), "must be a host name or an IP address")
+    .default("127.0.0.1"),
   PORT: z.coerce.number("must be a number").int().min(0).max(65535).default(4300),
   PUBLIC_URL: urlOf(/^https?$/, "https://memorial.example")
     .refine((url) => /^https?:\/\/[^/?#]+\/*$/i.test(url), "must have no path")
@@ -20,7 +27,10 @@ const environmentSchema = z.object({
   SMTP_URL: urlOf(/^smtps?$/, "smtps://user:password@mail.example").optional(),
   MAIL_FROM: z.email("must be an e-mail address").optional(),
   VENDOR_KEY: z.string().optional(),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .refine((list) => list.split(",").every(isProxy), "must be IP addresses or ranges, such as 127.0.0.1,10.0.0.0/8")
+    .optional(),
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).optional(),
 });
 

@@ -11,6 +11,9 @@ test("the defaults are a private trial on port 4300", () => {
 test("a bad setting is named", () => {
   expect(start({ PORT: "many" })).toThrow(/^PORT/);
   expect(start({ PUBLIC_URL: "memorial.example" })).toThrow(/^PUBLIC_URL/);
+  expect(start({ HOST: "my server" })).toThrow(/^HOST/);
+  for (const TRUST_PROXY of ["true", "1"]) expect(start({ TRUST_PROXY })).toThrow(/^TRUST_PROXY/);
+  expect(start({ HOST: "::1", TRUST_PROXY: "loopback, 10.0.0.0/8,fd00::1" })).not.toThrow();
 });
 
 test("a public server needs a text gateway, and texts need a public address, unless it is a trial", () => {
