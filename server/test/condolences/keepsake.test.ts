@@ -135,11 +135,27 @@ test("a hall with no records still makes all three", async () => {
 
 test("the book owns up to a character that no font has", async () => {
   const { hall, family } = await server.newHall();
-  const message = { hallId: hall.id, kind: "message", name: "솜차이", body: "ก 𝐑𝐈𝐏\u200B", createdAt: new Date() };
+  const message = { hallId: hall.id, kind: "message", name: "솜차이", body: "ሰ 𝐑𝐈𝐏\u200B", createdAt: new Date() };
   await server.db.insertInto("condolences").values(message).execute();
   const book = textOf((await family.get(`/halls/${hall.id}/export?format=pdf`)).body);
   expect(book).toContain("□ RIP");
   expect(book).toContain("글꼴에 없는 글자");
+});
+
+test("the book prints Chinese, Thai, Khmer, Nepali and Arabic", async () => {
+  const { hall, family } = await server.newHall();
+  const bodies = ["节哀顺变，我们永远怀念您", "ขอแสดงความเสียใจด้วยค่ะ", "សូមចូលរួមរំលែកទុក្ខ", "हार्दिक श्रद्धाञ्जली", "رحمه الله"];
+  const messages = bodies.map((body) => ({
+    hallId: hall.id,
+    kind: "message",
+    name: "손님",
+    body,
+    createdAt: new Date(),
+  }));
+  await server.db.insertInto("condolences").values(messages).execute();
+  const book = textOf((await family.get(`/halls/${hall.id}/export?format=pdf`)).body);
+  expect(book).not.toContain("□");
+  for (const words of [bodies[0], "ขอแสดง", "رحمه"]) expect(book).toContain(words);
 });
 
 test("a lost file is named, and doesn't hold back the words", async () => {

@@ -46,7 +46,9 @@ function writeApart(order: KeepsakeOrder): Readable {
   if (underWay.size >= MOST_AT_ONCE.aProcess || ofThisHall.length >= MOST_AT_ONCE.aHall) {
     throw tooOften(RETRY_AFTER_SECONDS);
   }
-  const writer = spawn(process.execPath, ["--max-semi-space-size=4", packagePath("dist/server/keepsake.child.js")]);
+  const writer = spawn(process.execPath, ["--optimize-for-size", packagePath("dist/server/keepsake.child.js")], {
+    env: { ...process.env, MALLOC_ARENA_MAX: "1" },
+  });
   underWay.add(order);
   const file = new PassThrough().once("close", () => {
     underWay.delete(order);

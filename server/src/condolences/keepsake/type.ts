@@ -1,23 +1,28 @@
-import { splitGraphemes } from "unicode-segmenter/grapheme";
 import { FONT_FILES } from "../../lib/fonts";
+import { directionOf, inVisualOrder, SCRIPT_FONT_FILES, unitsOf, type Direction } from "./scripts";
 
-type FontName = keyof typeof FONT_FILES;
-export type Face = Exclude<FontName, "emoji">;
+const FILES = { ...FONT_FILES, ...SCRIPT_FONT_FILES };
+type FontName = keyof typeof FILES;
+export type Face = Exclude<keyof typeof FONT_FILES, "emoji">;
+
+/** Where shaping put a glyph. */
+type Position = Record<"xAdvance" | "advanceWidth" | "xOffset" | "yOffset", number>;
 
 /** PDFKit's own object for an embedded font. Lengths are in thousandths of the type size. */
 interface EmbeddedFont {
   id: string;
   font: { hasGlyphForCodePoint(codePoint: number): boolean };
   ref(): unknown;
-  encode(text: string): [glyphs: string[], positions: { xAdvance: number; advanceWidth: number }[]];
+  encode(text: string): [glyphs: string[], positions: Position[]];
 }
 
-/** One character as a reader sees it, ready to be written to a page. Its width is in type sizes. */
+/** One character, or one word of a joined script, ready to be written to a page. Its width is in type sizes. */
 interface Sort {
   font: EmbeddedFont;
-  code: string;
+  codeAt: (size: number) => string;
   width: number;
   isSpace: boolean;
+  direction: Direction;
 }
 
 export type Line = Sort[];
@@ -30,12 +35,24 @@ export interface Style {
   tracking?: number;
 }
 
+const SCRIPTS = Object.keys(SCRIPT_FONT_FILES) as FontName[];
+
 export const STAND_IN = "□";
 const EMOJI = /\p{Emoji_Presentation}|\uFE0F|\u20E3|\p{Emoji_Modifier}/u;
 const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
 
 export const widthOf = (line: Line, { size, tracking = 0 }: Style): number =>
   line.reduce((sum, sort) => sum + sort.width * size + tracking, -tracking);
+
+/** Glyphs as they stand inside a TJ array. A mark above or below its letter has to leave the array to be raised. */
+function codeOf(glyphs: string[], positions: Position[], size: number): string {
+  const back = (length: number) => (Math.round(length) ? ` ${Math.round(length)} ` : "");
+  const codes = positions.map(({ xAdvance, advanceWidth, xOffset, yOffset }, index) => {
+    const placed = `${back(-xOffset)}<${glyphs[index]}>${back(advanceWidth - xAdvance + xOffset)}`;
+    return yOffset ? `] TJ ${((yOffset * size) / 1000).toFixed(2)} Ts [${placed}] TJ 0 Ts [` : placed;
+  });
+  return codes.join("");
+}
 
 /**
  * Sets text in the first bundled font that has each character. PDFKit has no font fallback and shapes every word anew;
@@ -47,14 +64,14 @@ export function typeCase(pdf: PDFKit.PDFDocument) {
   let usedStandIn = false;
 
   function fontNamed(name: FontName): EmbeddedFont {
-    const font = fonts.get(name) ?? (pdf.font(FONT_FILES[name]) as unknown as { _font: EmbeddedFont })._font;
+    const font = fonts.get(name) ?? (pdf.font(FILES[name]) as unknown as { _font: EmbeddedFont })._font;
     fonts.set(name, font);
     return font;
   }
 
   function fontHaving(character: string, face: Face): EmbeddedFont | undefined {
     const codePoints = [...character.replace(INVISIBLE, "")].map((point) => point.codePointAt(0) ?? 0);
-    const order: FontName[] = [EMOJI.test(character) ? "emoji" : face, "regular", "serif", "emoji"];
+    const order: FontName[] = [EMOJI.test(character) ? "emoji" : face, "regular", "serif", "emoji", ...SCRIPTS];
     const name = order.find((each) => codePoints.every((point) => fontNamed(each).font.hasGlyphForCodePoint(point)));
     return name && fontNamed(name);
   }
@@ -66,17 +83,18 @@ export function typeCase(pdf: PDFKit.PDFDocument) {
     usedStandIn ||= text === STAND_IN && character !== STAND_IN;
     const font = fontHaving(text, face) ?? fontNamed(face);
     const [glyphs, positions] = font.encode(text);
-    const corrections = positions.map(({ xAdvance, advanceWidth }) => Math.round(advanceWidth - xAdvance) || "");
+    const code = codeOf(glyphs, positions, 0);
     return {
       font,
-      code: glyphs.map((glyph, index) => `<${glyph}>${corrections[index]}`).join(""),
+      codeAt: positions.some(({ yOffset }) => yOffset) ? (size) => codeOf(glyphs, positions, size) : () => code,
+      direction: directionOf(text),
       width: positions.reduce((sum, { xAdvance }) => sum + xAdvance, 0) / 1000,
       isSpace: character === " ",
     };
   }
 
   function compose(text: string, face: Face): Line {
-    return Array.from(splitGraphemes(text.replace(/[^\S ]/g, " ")), (character) => {
+    return unitsOf(text.replace(/[^\S ]/g, " ")).map((character) => {
       let sort = sorts[face].get(character);
       if (!sort) sorts[face].set(character, (sort = cast(character, face)));
       return sort;
@@ -107,12 +125,12 @@ export function typeCase(pdf: PDFKit.PDFDocument) {
   function print(line: Line, { size, color, tracking = 0 }: Style, x: number, baseline: number): void {
     if (line.length === 0) return;
     let runs = "";
-    line.forEach(({ font, code }, index) => {
-      if (font !== line[index - 1]?.font) {
+    inVisualOrder(line).forEach(({ font, codeAt }, index, shown) => {
+      if (font !== shown[index - 1]?.font) {
         (pdf.page.fonts as Record<string, unknown>)[font.id] = font.ref();
         runs += `${index > 0 ? "] TJ " : ""}/${font.id} ${size} Tf [`;
       }
-      runs += code;
+      runs += codeAt(size);
     });
     // PDFKit's y axis points down, so the text matrix turns the glyphs upright again.
     const place = `1 0 0 -1 ${x.toFixed(2)} ${baseline.toFixed(2)} Tm`;
