@@ -162,3 +162,8 @@ test.each(["길동", "ㅎㄱㄷ", "홍ㄱ", "2345-67"])("a search for %j finds o
 test("a decomposed ㅡ in a header or a name is not a hyphen", () => {
   expect(read(`연락처\t이름\n${A}\t김은승`.normalize("NFD"))).toEqual([{ phone: A, name: "김은승" }]);
 });
+
+test("a pile of combining marks, which would take minutes to normalise, is cut short", () => {
+  const [person] = readRecipientList(`김철수${"\u0301\u0323".repeat(90_000)}\t010-2345-6789`);
+  expect(person).toEqual({ name: expect.stringMatching(/^김철수\p{M}{30}$/u), phone: "010-2345-6789" });
+});

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { normalised } from "./text";
 import { because } from "./validation";
 import type { Language } from "./wording";
 
@@ -10,7 +11,7 @@ export const priceSchema = z.int().min(0).max(HIGHEST_PRICE);
 /** A price as it is typed in a form: "35000" or "35,000원". */
 export const typedPriceSchema = z
   .string()
-  .overwrite((typed) => typed.normalize("NFKC").replace(/[\s,원₩]/g, ""))
+  .overwrite((typed) => normalised(typed, "NFKC").replace(/[\s,원₩]/g, ""))
   .refine(
     (digits) => /^\d+$/.test(digits),
     because({ ko: "금액을 숫자로 입력해 주세요.", en: "Enter the price in whole won." }),

@@ -15,8 +15,14 @@ const MOST_UNITS_A_CHARACTER = 16;
 /** Characters as a reader counts them: a syllable or an emoji is one, however it was composed. */
 export const countCharacters = (text: string): number => countGraphemes(text);
 
+// Normalising sorts a pile of combining marks in quadratic time. No language stacks more than Unicode's own bound of 30.
+const PILE = /([\p{M}\uFF9E\uFF9F]{30})[\p{M}\uFF9E\uFF9F]+/gu;
+
+/** `normalize` for text from outside, whose length is not yet known to be small. */
+export const normalised = (text: string, form: "NFC" | "NFKC"): string => text.replace(PILE, "$1").normalize(form);
+
 export function tidyParagraphs(text: string): string {
-  const tidied = text.replace(LINE_BREAK, "\n").replace(UNPRINTABLE, "").normalize("NFC").trim();
+  const tidied = normalised(text.replace(LINE_BREAK, "\n").replace(UNPRINTABLE, ""), "NFC").trim();
   return VISIBLE.test(tidied) ? tidied : "";
 }
 

@@ -14,7 +14,7 @@ import { keepsakeFormatSchema } from "./keepsake";
 
 const filterSchema = z.object({
   kind: z
-    .enum([...condolenceKindSchema.options, "visit", ""])
+    .enum([...condolenceKindSchema.options, "visit"])
     .optional()
     .meta({ description: "`visit` is `inperson` and `remote` together" }),
   q: searchSchema,

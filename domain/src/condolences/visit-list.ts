@@ -1,4 +1,4 @@
-import { explainFields, type Wording } from "../common";
+import { explainFields, normalised, type Wording } from "../common";
 import { normalisePhone, readPastedTable, type PastedRow } from "../recipients";
 import { newVisitSchema, type NewVisit } from "./condolence";
 
@@ -8,7 +8,7 @@ export interface Visitor {
   relation?: string | null;
 }
 
-const nameKey = (name: string) => name.normalize("NFKC").toLowerCase().replace(/\s/g, "");
+const nameKey = (name: string) => normalised(name, "NFKC").toLowerCase().replace(/\s/g, "");
 const differ = (one?: string | null, other?: string | null) => !!one && !!other && one !== other;
 
 // Bounds the work when a list repeats one name thousands of times.
@@ -59,7 +59,7 @@ function readRow({ name, phones, relation, note }: PastedRow): PastedVisit {
 /** Reads a pasted guest book, and compares each row with the known visitors and the rows above it. */
 export function readVisitList(pasted: string, known: readonly Visitor[] = []): PastedVisit[] {
   const index = visitorIndex(known);
-  return readPastedTable(pasted.normalize("NFC")).map((cells) => {
+  return readPastedTable(pasted).map((cells) => {
     const row = readRow(cells);
     if (row.problems) return row;
     const duplicateOf = index.likelyDuplicateOf(row.visit);

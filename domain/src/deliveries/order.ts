@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { because, instantSchema, line, sendStatusSchema } from "../common";
+import { because, instantSchema, line, normalised, sendStatusSchema } from "../common";
 import { LIMITS } from "../limits";
 import { settlementSchema } from "../sales/billing";
 import { cancelReasonSchema, orderStatusSchema, orderStepSchema, vendorReportSchema } from "./states";
@@ -44,7 +44,7 @@ export const deliveryAddressSchema = z.object({
   postalCode: z
     .string()
     .max(40)
-    .overwrite((typed) => typed.normalize("NFKC").replace(/[\s-]/g, ""))
+    .overwrite((typed) => normalised(typed, "NFKC").replace(/[\s-]/g, ""))
     .refine(
       (code) => /^\d{5}$/.test(code),
       because({ ko: "우편번호 5자리를 입력해 주세요.", en: "Enter the 5 digits of the postal code." }),

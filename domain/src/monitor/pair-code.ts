@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { MINUTE_MS, Refusal } from "../common";
+import { MINUTE_MS, normalised, Refusal } from "../common";
 
 /** Without the look-alikes 0 O Q D, 1 I L, 2 Z, 5 S, 6 G, 8 B and U V. */
 export const PAIR_CODE_ALPHABET = "ACEFHJKMNPRTWXY3479";
@@ -14,8 +14,7 @@ export const pairCodeSchema = z
   .string()
   .max(40)
   .overwrite((typed) =>
-    typed
-      .normalize("NFKC")
+    normalised(typed, "NFKC")
       .toUpperCase()
       .replace(/[^A-Z0-9]/g, ""),
   );

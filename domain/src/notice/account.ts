@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { because, line, tidyLine } from "../common";
+import { because, line, normalised, tidyLine } from "../common";
 import { LIMITS } from "../limits";
 import { bankNamed, bankNameOf, isBankCode } from "./banks";
 
@@ -10,7 +10,7 @@ const DASHES = /[ㅡ\u2010-\u2015\u2212]/g;
 const INVISIBLE = /[\u200B-\u200F\u202A-\u202E\u2060\uFEFF]/g;
 const LONGEST_PASTE = 300;
 
-const plain = (typed: string) => typed.replace(DASHES, "-").replace(INVISIBLE, "").normalize("NFKC");
+const plain = (typed: string) => normalised(typed.replace(DASHES, "-").replace(INVISIBLE, ""), "NFKC");
 
 /** A typed number without its hyphens and spaces. Anything else stays, to be refused. */
 export const accountDigitsOf = (typed: string): string => plain(typed).replace(/[\s-]/g, "");

@@ -1,3 +1,5 @@
+import { normalised } from "../common";
+
 export interface Bank {
   code: string;
   name: string;
@@ -39,7 +41,7 @@ export const BANKS: readonly Bank[] = [
   bank("064", "산림조합", "산림조합중앙회"),
 ];
 
-const keyOf = (name: string) => name.normalize("NFKC").replace(/\s/g, "").toLowerCase();
+const keyOf = (name: string) => normalised(name, "NFKC").replace(/\s/g, "").toLowerCase();
 const spellingsOf = ({ name, aliases }: Bank) =>
   [name, ...aliases, ...aliases.map((alias) => `${alias}은행`)].map(keyOf);
 

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { Wording } from "../common";
+import { normalised, type Wording } from "../common";
 import { LIMITS } from "../limits";
 
 export const PHONE_PROBLEMS = {
@@ -47,8 +47,7 @@ const FULL_WIDTH_OFFSET = 0xfee0;
 /** Undoes what keyboards and copying do to digits and punctuation, and leaves names as they are. */
 export function plainCharacters(text: string): string {
   // Composed first, or the ㅡ inside a decomposed 은 would be taken for a hyphen.
-  return text
-    .normalize("NFC")
+  return normalised(text, "NFC")
     .replace(INVISIBLE, "")
     .replace(DASHES, "-")
     .replace(FULL_WIDTH, (wide) => String.fromCharCode(wide.charCodeAt(0) - FULL_WIDTH_OFFSET))

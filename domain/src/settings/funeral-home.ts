@@ -1,13 +1,12 @@
 import { z } from "zod";
-import { because, line } from "../common";
+import { because, line, normalised } from "../common";
 import { LIMITS } from "../limits";
 
 const OFFICE_NUMBERS = [/^(02|050\d|0[13-9]\d)(\d{3,4})(\d{4})$/, /^(1[568]\d\d)(\d{4})$/];
 
 /** A landline, a mobile or a nationwide number such as 1588-0000, with its hyphens. Null for anything else. */
 export function formatOfficePhone(typed: string): string | null {
-  const digits = typed
-    .normalize("NFKC")
+  const digits = normalised(typed, "NFKC")
     .replace(/[\s().\p{Dash}]/gu, "")
     .replace(/^\+820?/, "0");
   const parts = OFFICE_NUMBERS.map((pattern) => pattern.exec(digits)).find(Boolean);

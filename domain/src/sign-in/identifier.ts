@@ -1,11 +1,11 @@
 import { z } from "zod";
-import { because } from "../common";
+import { because, normalised } from "../common";
 import { normalisePhone } from "../recipients";
 
 const LONGEST_ADDRESS = 254;
 export const CODE_DIGITS = 6;
 
-const tidyEmail = (typed: string) => typed.normalize("NFKC").trim().toLowerCase();
+const tidyEmail = (typed: string) => normalised(typed, "NFKC").trim().toLowerCase();
 const isEmail = (text: string) => text.length <= LONGEST_ADDRESS && z.regexes.email.test(text);
 
 export const emailSchema = z
@@ -30,7 +30,7 @@ export const channelOf = (identifier: string) => (identifier.includes("@") ? "em
 
 export const codeSchema = z
   .string()
-  .overwrite((typed) => typed.normalize("NFKC").replace(/[\s-]/g, ""))
+  .overwrite((typed) => normalised(typed, "NFKC").replace(/[\s-]/g, ""))
   .refine(
     (code) => code.length === CODE_DIGITS && /^\d+$/.test(code),
     because({ ko: `인증번호 ${CODE_DIGITS}자리를 입력해 주세요.`, en: `Enter the ${CODE_DIGITS}-digit code.` }),

@@ -4,6 +4,7 @@ import {
   changeCondolence,
   getCondolenceSummary,
   hidingSummaryOf,
+  LIMITS,
   listCondolences,
   listGuestsToThank,
   markCondolencesSeen,
@@ -17,9 +18,6 @@ import { publish } from "../lib/events";
 import { recordDeed } from "../lib/history";
 import { route, type HallContext } from "../lib/http";
 import { pageOfCondolences, pageOfGuests, readCondolence, summariseCondolences } from "./queries";
-
-// Room for the longest list that may be pasted, with notes.
-const VISIT_LIST_BYTES = 2 * 1024 * 1024;
 
 async function recordVisits(ctx: HallContext, visits: NewVisit[]): Promise<string[]> {
   const shared = { hallId: ctx.hall.id, recordedBy: ctx.actor.userId, createdAt: ctx.clock.now() };
@@ -55,7 +53,7 @@ export const recordRoutes = [
   }),
 
   route(addVisits, "visits.record", async (ctx) => ({ added: (await recordVisits(ctx, ctx.body.visits)).length }), {
-    bodyLimit: VISIT_LIST_BYTES,
+    bodyLimit: LIMITS.visitListBytes,
   }),
 
   route(changeCondolence, "condolences.edit", async (ctx) => {

@@ -19,7 +19,7 @@ import { readFuneralHome } from "../settings";
 import { userIdForPhone } from "../sign-in";
 import { announceMembers, lockMembers, seatOf, type HallMember } from "./members";
 
-const INVITATIONS: Allowance = { name: "invitations", most: 200, windowMs: DAY_MS };
+const INVITATIONS: Allowance = { name: "invitations", most: LIMITS.invitationsADay, windowMs: DAY_MS };
 
 export const appUrl = ({ settings }: Context): string => `${settings.publicUrl}/app/`;
 

@@ -5,6 +5,7 @@ import {
   HALL_DEEDS,
   handOverHall,
   inviteMember,
+  LIMITS,
   listMembers,
   nameOrNumber,
   notFound,
@@ -24,7 +25,7 @@ import { inviteRelative, removeFromFamily, sendInvitation } from "./family";
 import { announceMembers, lockMembers, memberAmong, readMember, readMembers } from "./members";
 
 // Lifting a lock over and over would allow endless guessing.
-const LIFTED_LOCKS: Allowance = { name: "lifted-locks", most: 5, windowMs: DAY_MS };
+const LIFTED_LOCKS: Allowance = { name: "lifted-locks", most: LIMITS.liftedLocksADay, windowMs: DAY_MS };
 
 export const memberRoutes = [
   route(listMembers, "hall.read", async (ctx) => wholeList(await readMembers(ctx))),

@@ -1,6 +1,7 @@
 import {
   endpoint,
   getDisplayFeed,
+  LIMITS,
   PAIR_CODE_MS,
   pairDisplay,
   streamDisplayFeed,
@@ -18,7 +19,7 @@ import { displayPage } from "./display-page";
 import { readFeed } from "./feed";
 
 // There are 47 million codes, so an address that guesses has one chance in two million while a code lasts.
-const WRONG_CODES: Allowance = { name: "pairing", most: 20, windowMs: PAIR_CODE_MS };
+const WRONG_CODES: Allowance = { name: "pairing", most: LIMITS.wrongPairCodes, windowMs: PAIR_CODE_MS };
 const SEEN_EVERY_MS = 5000;
 const ON_DISPLAY: readonly LiveTopic[] = ["hall", "notice", "media", "video", "condolences"];
 

@@ -22,9 +22,9 @@ import { readFuneralHome } from "../settings";
 
 export const CODE_CEILINGS = {
   // A whole funeral home can be behind one Wi-Fi address.
-  address: { name: "codes-by-address", most: 2000, windowMs: HOUR_MS },
-  hourly: { name: "codes-an-hour", most: 30, windowMs: HOUR_MS },
-  daily: { name: "codes-a-day", most: 100, windowMs: DAY_MS },
+  address: { name: "codes-by-address", most: LIMITS.codes.anAddressAnHour, windowMs: HOUR_MS },
+  hourly: { name: "codes-an-hour", most: LIMITS.codes.anHour, windowMs: HOUR_MS },
+  daily: { name: "codes-a-day", most: LIMITS.codes.aDay, windowMs: DAY_MS },
 } satisfies Record<string, Allowance>;
 
 interface Person {

@@ -3,6 +3,7 @@ import {
   explainRenderFailure,
   getVideo,
   getVideoPrice,
+  LIMITS,
   listVideos,
   notFailed,
   notFound,
@@ -26,7 +27,6 @@ import { readNoticeFacts, snapshotOf } from "./contents";
 import { renderQueue } from "./jobs";
 import { mediaOfHall } from "./media";
 
-const MOST_UNFINISHED = 5;
 const BUSY_SECONDS = 30;
 
 type VideoRow = Selectable<Tables["memorialVideos"]>;
@@ -61,7 +61,7 @@ async function holdSources({ db }: HallContext, { id, items, opening }: VideoRow
 
 async function queueRender(ctx: HallContext, row: VideoRow): Promise<MemorialVideo> {
   const unfinished = await videosOfHall(ctx).where("state", "in", ["queued", "rendering"]).select("id").execute();
-  if (unfinished.length > MOST_UNFINISHED) throw tooOften(BUSY_SECONDS);
+  if (unfinished.length > LIMITS.unfinishedVideos) throw tooOften(BUSY_SECONDS);
   await enqueue(ctx, renderQueue, [{ videoId: row.id }]);
   await publish(ctx, { hallId: row.hallId, topic: "video", id: row.id });
   return (await presenter(ctx))(row);

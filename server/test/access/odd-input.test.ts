@@ -1,4 +1,6 @@
+import { LIMITS } from "@memorial/domain";
 import fc from "fast-check";
+import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 import { z } from "zod";
 import { ROUTES } from "../../src/features";
@@ -35,6 +37,8 @@ async function stage({ endpoint, access }, schemas: string) {
   const scene = await newScene(server, manager.phone);
   const { hall, admin, chief, things } = scene;
   await admin.patch(`/halls/${hall.id}/notice`, { changes: { mourners: [MOURNER] } });
+  // An earlier case may have retired it.
+  await admin.patch("/gift-items/towels", { active: true });
   const { publicUrl } = (await admin.post(`/halls/${hall.id}/notice/publish`)).body;
   const [funeral, gifts] = [{ hall, admin, family: chief }, giftsOn(server)];
 
@@ -126,4 +130,45 @@ test.each(cases)("%s takes odd input without a fault", async (name, route) => {
   expect(faults).toEqual([]);
   // Input that is always turned away at the door would prove nothing.
   if ((query || body) && !NEVER_ACCEPTED.test(name)) expect(Math.min(...statuses)).toBeLessThan(400);
+});
+
+/** Each of these takes minutes, or the whole stack, from code that walks or normalises it carelessly. */
+const HEAVY_JSON = [
+  "[".repeat(20_000) + "]".repeat(20_000),
+  '{"a":'.repeat(20_000) + "1" + "}".repeat(20_000),
+  JSON.stringify(Array(20_000).fill({})),
+  JSON.stringify("e" + "\u0301\u0323".repeat(120_000)),
+];
+const SLOT = "(slot)";
+
+/** The value with each of its parts in turn, at any depth, replaced by the slot. */
+const withSlots = (value) => [
+  SLOT,
+  ...Object.keys(typeof value === "object" ? (value ?? {}) : {}).flatMap((key) =>
+    withSlots(value[key]).map((part) => Object.assign(structuredClone(value), { [key]: part })),
+  ),
+];
+
+const withJson = cases.filter(([, { endpoint, options }]) => endpoint.body && !options.upload);
+
+test.each(withJson)("%s takes oversized, deep and wide input without a fault", async (_name, route) => {
+  const schema = jsonSchemaOf(route.endpoint.body);
+  const { path, known, caller } = await stage(route, JSON.stringify(schema));
+  async function answerTo(body: string) {
+    const headers = { "content-type": "application/json", "idempotency-key": randomUUID() };
+    const authorization = `Bearer ${caller.token}`;
+    const { method } = route.endpoint;
+    const answer = await fetch(server.url + path, { method, body, headers: { ...headers, authorization } });
+    return { status: answer.status, text: (await answer.text()).slice(0, 2000) };
+  }
+
+  // The first choice has every optional field.
+  for (const body of withSlots(goodValues((...items) => items[0], known)(schema))) {
+    for (const heavy of HEAVY_JSON) {
+      const { status } = await answerTo(JSON.stringify(body).replace(`"${SLOT}"`, heavy));
+      expect(status, `${heavy.slice(0, 8)} in ${JSON.stringify(body)}`).toBeLessThan(500);
+    }
+  }
+  const oversized = await answerTo(" ".repeat((route.options.bodyLimit ?? LIMITS.jsonBodyBytes) + 1));
+  expect(oversized).toEqual({ status: 413, text: expect.stringContaining("too_large") });
 });

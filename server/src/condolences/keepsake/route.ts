@@ -1,4 +1,4 @@
-import { exportKeepsake, keepsakeFileName, MINUTE_MS, tooOften, type KeepsakeFormat } from "@memorial/domain";
+import { exportKeepsake, keepsakeFileName, LIMITS, MINUTE_MS, tooOften, type KeepsakeFormat } from "@memorial/domain";
 import { sql } from "kysely";
 import { spawn } from "node:child_process";
 import { PassThrough, type Readable } from "node:stream";
@@ -23,7 +23,6 @@ const BYTES: Record<KeepsakeFormat, { base: number; aRecord: number; aByteOfText
   zip: { base: 4000, aRecord: 48, aByteOfText: 0.12 },
 };
 
-const MOST_AT_ONCE = { aHall: 3, aProcess: 8 };
 const RETRY_AFTER_SECONDS = 5;
 const STALLED_MS = 2 * MINUTE_MS;
 const underWay = new Set<KeepsakeOrder>();
@@ -43,7 +42,7 @@ async function estimateLength({ db, hall }: HallContext, { format, media }: Keep
 /** Writes the file in a process of its own, so that neither its time nor its memory is the API's. */
 function writeApart(order: KeepsakeOrder): Readable {
   const ofThisHall = [...underWay].filter(({ notice }) => notice.hallId === order.notice.hallId);
-  if (underWay.size >= MOST_AT_ONCE.aProcess || ofThisHall.length >= MOST_AT_ONCE.aHall) {
+  if (underWay.size >= LIMITS.exportsAtOnce.aProcess || ofThisHall.length >= LIMITS.exportsAtOnce.aHall) {
     throw tooOften(RETRY_AFTER_SECONDS);
   }
   const writer = spawn(process.execPath, ["--optimize-for-size", packagePath("dist/server/keepsake.child.js")], {

@@ -3,7 +3,6 @@ import { PassThrough, type Readable } from "node:stream";
 import type { RequestContext } from "./route";
 
 // A listener this far behind has stalled. It reconnects and reads afresh.
-const MOST_UNSENT_BYTES = 256 * 1024;
 
 export type SendEvent = (name: string, data: unknown) => void;
 
@@ -24,7 +23,7 @@ export function eventStream({ reply, events }: RequestContext, listener: Listene
   let steps: Promise<unknown> = Promise.resolve();
 
   const send: SendEvent = (name, data) => {
-    if (stream.writableLength > MOST_UNSENT_BYTES) stream.destroy();
+    if (stream.writableLength > LIMITS.unreadEventBytes) stream.destroy();
     else if (stream.writable) stream.write(`event: ${name}\ndata: ${JSON.stringify(data)}\n\n`);
   };
   const inTurn = (step: () => unknown) => {

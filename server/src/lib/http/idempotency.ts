@@ -1,8 +1,8 @@
-import { invalidFields, keyReused, Refusal } from "@memorial/domain";
+import { invalidFields, keyReused, LIMITS, Refusal } from "@memorial/domain";
 import type { FastifyReply } from "fastify";
 import { transact, type Context } from "../context";
 
-const LONGEST_KEY = 255;
+const LONGEST_KEY = LIMITS.idempotencyKeyCharacters;
 const REPLAYED_HEADERS = ["content-type", "location", "content-security-policy"];
 
 interface StoredAnswer {
