@@ -167,3 +167,9 @@ test("a pile of combining marks, which would take minutes to normalise, is cut s
   const [person] = readRecipientList(`김철수${"\u0301\u0323".repeat(90_000)}\t010-2345-6789`);
   expect(person).toEqual({ name: expect.stringMatching(/^김철수\p{M}{30}$/u), phone: "010-2345-6789" });
 });
+
+test("a joiner is dropped from a number, and kept inside an emoji", () => {
+  expect(readRecipientList("선생님👩\u200D🏫\t010\u200D-2345-6789")).toEqual([
+    { name: "선생님👩\u200D🏫", phone: "010-2345-6789" },
+  ]);
+});

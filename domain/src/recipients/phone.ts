@@ -38,7 +38,9 @@ export type PhoneProblem = keyof typeof PHONE_PROBLEMS;
 
 export type PhoneReading = { phone: string; problem: null } | { phone: null; problem: PhoneProblem };
 
-const INVISIBLE = /[\u00AD\u061C\u180E\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFE0F\uFEFF]/g;
+// The joiner stays where it holds an emoji together.
+const INVISIBLE =
+  /[\u00AD\u061C\u180E\u200B\u200C\u200E\u200F\u202A-\u202E\u2060-\u2069\uFE0F\uFEFF]|\u200D(?![\u2600-\u27BF\uD83C-\uD83E])/g;
 // The vowel ㅡ and its look-alikes stand in for a hyphen on a Korean keyboard.
 const DASHES = /[\u2010-\u2015\u2043\u2212\u2500\u2501\u30FC\u3161\u1173\uFE58\uFE63\uFF0D\uFF70]/g;
 const FULL_WIDTH = /[\uFF01-\uFF5E]/g;
