@@ -89,6 +89,8 @@ describe("a pasted account", () => {
     "국민\u00A0123456ㅡ01–234567 / 홍길동 님",
     '"국민","123456-01-234567","홍길동"',
     "1. 국민 123456-01-234567 홍길동",
+    "부의금 계좌: 국민 123456-01-234567 (홍길동)",
+    "마음 전하실 곳 국민 123456 - 01 - 234567 홍길동",
     "국민 123456-01-234567 홍길동".normalize("NFD"),
   ])("%j fills all three fields", (line) => {
     expect(readAccountLine(line)).toEqual({ bank: "004", number: "12345601234567", holder: "홍길동" });
@@ -135,6 +137,9 @@ describe("a pasted account", () => {
     expect(readAccountLine("하나 국민 1234567890")).toEqual({ number: "1234567890" });
     expect(readAccountLine("국민 1234567890 홍길동 010-5555-0001")).toBeNull();
     expect(readAccountLine("국민 123456-01-234567 2남 홍길동")).toBeNull();
+    for (const line of ["농협 3021234567891 5만원", "신한 110 123 456789 2남 홍길동", "1 3021234567891 농협"]) {
+      expect(readAccountLine(line), line).toBeNull();
+    }
     expect(readAccountLine("국민 1234 홍길동")).toBeNull();
   });
 

@@ -39,7 +39,7 @@ export const describeAccount = ({ bank, number, holder }: AccountFields): string
 
 const DIGIT_RUN = /\d+(?:[ .-]+\d+)*/g;
 const LIST_MARK = /^\s*(\d[.)]|[-*•])\s/;
-const LABELS = /입금\s?계좌|계좌\s?번호|예금주명?|은행명|받는\s?분|계좌/g;
+const LABELS = /마음\s?전하실\s?곳|[부조]의금|입금\s?계좌|계좌\s?번호|예금주명?|은행명|받는\s?분|계좌/g;
 const PUNCTUATION = /[()[\]:,/|·"'<>]|(?<=^|\s)[.-]+(?=\s|$)/g;
 
 /** The bank named by one word, or by two as in "KB 국민", and the words left over. */
@@ -53,6 +53,14 @@ function takeBank(words: string[]): { bank?: string; rest: string[] } {
   return { rest: words };
 }
 
+/** Whether digits that a space sets apart may be something else, such as the 5 of "5만원" or the 2 of "2남". */
+function mayHoldStrayDigits(run: string, text: string): boolean {
+  const groups = run.split(/(?<=\d)\.? +(?=\d)/);
+  const isWhole = (group: string) => group.includes("-") || group.length >= min;
+  const startsWord = /^\p{L}/u.test(text.slice(text.indexOf(run) + run.length));
+  return groups.length > 1 && (groups.some(isWhole) || startsWord);
+}
+
 /**
  * Reads a line such as "국민 123456-01-234567 홍길동", in any order. Returns null unless it holds exactly one account
  * number. A part that isn't plain is left out for the person to fill in: the bank is never guessed from the number.
@@ -64,8 +72,7 @@ export function readAccountLine(pasted: string): Partial<AccountFields> | null {
     .replace(/[\t\r\n]+/g, " | ");
   const digitsOf = (run: string) => run.replace(/\D/g, "");
   const [run, another] = (text.match(DIGIT_RUN) ?? []).filter((each) => digitsOf(each).length >= min);
-  // Where hyphens join some groups and a space another, that one may not belong to the number.
-  if (!run || another || (run.includes("-") && /\d\.? +\d/.test(run))) return null;
+  if (!run || another || mayHoldStrayDigits(run, text)) return null;
 
   const around = tidyLine(text.replace(run, " ").replace(LABELS, " ").replace(PUNCTUATION, " "));
   const { bank, rest } = takeBank(around.split(" ").filter((word) => word && word !== "은행" && word !== "님"));
