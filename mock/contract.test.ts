@@ -154,7 +154,11 @@ describe.each(SERVERS)("$name", async ({ url, adminPhone, codeFor }) => {
         .toBuffer(),
     );
     expect(photo).toMatchObject({ kind: "photo", width: 640, height: 480 });
-    const { body: video } = await family.post("/videos", { hallId, itemIds: [photo.id], musicId: "arirang" });
+    const create = (expectedPrice) =>
+      family.post("/videos", { hallId, itemIds: [photo.id], musicId: "arirang", expectedPrice });
+    await admin.put("/prices", { video: 100_000, monitor: 0 });
+    expect(verdict(await create(0))).toBe("409 price_changed");
+    const { body: video } = await create(100_000);
     await expect
       .poll(async () => (await family.get(`/videos/${video.id}`)).body)
       .toMatchObject({ state: "ready", progress: 100, url: expect.any(String) });

@@ -8,9 +8,9 @@ import {
   getMonitor,
   isDisplayOnline,
   makePairCode,
-  monitorPriceChanged,
   PAIR_CODE_MS,
   pairDisplay,
+  refusalForPrice,
   secondsOnDisplay,
   signInNeeded,
   streamDisplayFeed,
@@ -20,14 +20,13 @@ import {
 } from "@memorial/domain";
 import { randomInt, randomUUID } from "node:crypto";
 import { routesAbout, tokenOf, type HallCall } from "../route";
-import { now, type Hall } from "../store";
+import { now, refuseIf, type Hall } from "../store";
 import { eventStream } from "../stream";
 import { mediaOf } from "./media";
-import { isSold, sellOnce } from "./sales";
+import { priceDue, sellOnce } from "./sales";
 
 const route = routesAbout("monitor");
 
-const priceDue = ({ store, hall }: HallCall) => (isSold(hall, "monitor") ? 0 : store.prices.monitor);
 const waitingCode = ({ pairing }: Hall) => (pairing && pairing.expiresAt > now() ? pairing : null);
 
 function feedOf(hall: Hall): DisplayFeed {
@@ -67,13 +66,13 @@ export const monitorRoutes = [
     return {
       displayUrl: `${store.url}/display`,
       pairing: waitingCode(hall),
-      priceDue: priceDue(call),
+      priceDue: priceDue(store, hall, "monitor"),
       displays,
       feed: feedOf(hall),
     };
   }),
   route(createPairCode, "monitor.control", (call) => {
-    if ((call.body.expectedPrice ?? priceDue(call)) !== priceDue(call)) throw monitorPriceChanged();
+    refuseIf(refusalForPrice(priceDue(call.store, call.hall, "monitor"), call.body.expectedPrice));
     const expiresAt = new Date(Date.now() + PAIR_CODE_MS).toISOString();
     return (call.hall.pairing = { pairCode: makePairCode(randomInt), expiresAt });
   }),

@@ -22,6 +22,8 @@ const route = routesAbout("orders");
 
 export const isSold = (hall: Hall, addOn: AddOn) => hall.addOns.some(({ kind }) => kind === addOn);
 
+export const priceDue = (store: Store, hall: Hall, addOn: AddOn) => (isSold(hall, addOn) ? 0 : store.prices[addOn]);
+
 export function sellOnce(store: Store, hall: Hall, kind: AddOn) {
   if (!isSold(hall, kind)) hall.addOns.unshift({ ...newRow(), kind, price: store.prices[kind], settlement: "open" });
 }

@@ -8,6 +8,7 @@ import {
   musicIdSchema,
   notFailed,
   onsiteInFilm,
+  refusalForPrice,
   RENDER_FAILURES,
   retryVideo,
   runningSeconds,
@@ -16,9 +17,9 @@ import {
   type MusicId,
 } from "@memorial/domain";
 import { routesAbout, seatAt } from "../route";
-import { byId, newRow, page, type Hall, type Store } from "../store";
+import { byId, newRow, page, refuseIf, type Hall, type Store } from "../store";
 import { mediaOf } from "./media";
-import { isSold, sellOnce } from "./sales";
+import { isSold, priceDue, sellOnce } from "./sales";
 
 const route = routesAbout("video");
 
@@ -75,6 +76,7 @@ export const videoRoutes = [
     const { hall } = seatAt(call, call.body.hallId, "video.edit");
     const items = call.body.itemIds.map((id) => byId(hall.media, id));
     if (items.some(({ kind }) => kind === "onsite")) throw onsiteInFilm();
+    refuseIf(refusalForPrice(priceDue(call.store, hall, "video"), call.body.expectedPrice));
     const unmade = { failedItemId: null, outputKey: null, url: null, posterUrl: null, openingOutdated: false };
     const video = { ...newRow(), ...call.body, ...QUEUED, ...unmade, durationSec: runningSeconds(items) };
     hall.videos.unshift(video);
@@ -94,7 +96,7 @@ export const videoRoutes = [
     ),
   ),
   route(getVideoPrice, "hall.read", ({ store, hall }) => ({
-    price: store.prices.video,
+    price: priceDue(store, hall, "video"),
     charged: isSold(hall, "video"),
   })),
 ];

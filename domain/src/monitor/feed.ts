@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { addDays, MINUTE_MS, Refusal, seoulInstant } from "../common";
+import { addDays, MINUTE_MS, seoulInstant } from "../common";
 import type { Hall } from "../halls";
 
 export const DISPLAY_OFFLINE_MS = 2 * MINUTE_MS;
@@ -37,9 +37,3 @@ export function secondsOnDisplay({ status, endDate }: Pick<Hall, "status" | "end
 
 export const isDisplayOnline = (lastSeen: string, now: Date): boolean =>
   now.getTime() - Date.parse(lastSeen) <= DISPLAY_OFFLINE_MS;
-
-export const monitorPriceChanged = () =>
-  new Refusal(409, "price_changed", {
-    ko: "모니터 이용료가 바뀌었습니다. 금액을 다시 확인해 주세요.",
-    en: "The monitor's price has changed. Please check it again.",
-  });

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { Refusal } from "../common";
+import { formatWon, Refusal } from "../common";
 
 export const settlementSchema = z.enum(["open", "settled", "refunded"]);
 export type Settlement = z.infer<typeof settlementSchema>;
@@ -31,6 +31,15 @@ export function refusalToSettle({ status }: Billable, settlement: Settlement): R
   return new Refusal(409, "not_billed", {
     ko: "취소되었거나 배송에 실패한 주문은 청구되지 않으므로 정산할 수 없습니다.",
     en: "A cancelled or failed order isn't billed, so it can't be settled.",
+  });
+}
+
+/** Why an add-on can't be sold to someone who was shown a lower price, or null. */
+export function refusalForPrice(due: number, expected = due): Refusal | null {
+  if (expected >= due) return null;
+  return new Refusal(409, "price_changed", {
+    ko: `이용료가 ${formatWon(due)}으로 바뀌었습니다. 금액을 확인한 뒤 다시 눌러 주세요.`,
+    en: `The price is now ${formatWon(due, "en")}. Check it, and try again.`,
   });
 }
 

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { idSchema, instantSchema } from "../common";
+import { idSchema, instantSchema, priceSchema } from "../common";
 import { LIMITS } from "../limits";
 import { musicIdSchema } from "./music";
 
@@ -28,6 +28,8 @@ export const newVideoSchema = z.object({
     .min(1)
     .max(LIMITS.photos + LIMITS.clips),
   musicId: musicIdSchema,
+  /** What the buyer was shown. If more would be billed, the video is refused. */
+  expectedPrice: priceSchema.optional(),
 });
 
 export const memorialVideoSchema = z.object({

@@ -4,8 +4,8 @@ import {
   getMonitor,
   isDisplayOnline,
   makePairCode,
-  monitorPriceChanged,
   PAIR_CODE_MS,
+  refusalForPrice,
   unpairDisplay,
 } from "@memorial/domain";
 import { randomInt } from "node:crypto";
@@ -44,7 +44,8 @@ export const controlRoutes = [
     const now = ctx.clock.now();
     await lockHall(ctx, hall.id);
     const confirmedPrice = await priceDue(db, hall.id, "monitor");
-    if ((body.expectedPrice ?? confirmedPrice) !== confirmedPrice) throw monitorPriceChanged();
+    const refusal = refusalForPrice(confirmedPrice, body.expectedPrice);
+    if (refusal) throw refusal;
     await db
       .deleteFrom("displays")
       .where("tokenHash", "is", null)

@@ -10,6 +10,7 @@ import {
   onsiteInFilm,
   pageOf,
   refusalForCount,
+  refusalForPrice,
   retryVideo,
   runningSeconds,
   tooOften,
@@ -79,6 +80,9 @@ export const videoRoutes = [
       if (items.length < itemIds.length) throw notFound();
       const refusal = items.some(({ kind }) => kind === "onsite") ? onsiteInFilm() : refusalForCount(items);
       if (refusal) throw refusal;
+      const price = await priceDue(ctx.db, hallId, "video");
+      const dearer = refusalForPrice(price, ctx.body.expectedPrice);
+      if (dearer) throw dearer;
 
       const row = await ctx.db
         .insertInto("memorialVideos")
@@ -88,7 +92,7 @@ export const videoRoutes = [
           musicId,
           items: JSON.stringify(items.map(snapshotOf)),
           opening: JSON.stringify((await readNoticeFacts(ctx, hallId)).opening),
-          price: await priceDue(ctx.db, hallId, "video"),
+          price,
           createdAt: ctx.clock.now(),
         })
         .returningAll()
