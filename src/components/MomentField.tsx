@@ -33,9 +33,9 @@ export function MomentField({ mode, value, onChange, min, max, ...field }: Momen
   function open() {
     Keyboard.dismiss();
     const today = seoulDay(Date.now());
-    const start = isDate
-      ? seoulInstant(value || (min && min > today ? min : today), "12:00")
-      : seoulInstant(today, value || "09:00");
+    // iOS would show the first day on offer and report no change, leaving an earlier one chosen.
+    const day = value || today;
+    const start = isDate ? seoulInstant(min && min > day ? min : day, "12:00") : seoulInstant(today, value || "09:00");
     if (Platform.OS !== "android") return setTurning(turning ? null : start);
     DateTimePickerAndroid.open({
       ...picker,

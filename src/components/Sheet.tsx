@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Modal, Platform, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useModalTurn } from "@/platform/modal-turn";
 import { color, radius, size, space } from "@/theme/tokens";
 import { Button, IconButton } from "./Button";
 import { Card } from "./Card";
@@ -48,6 +49,7 @@ export const Sheet = ({ open = true, ...props }: SheetProps) => (open ? <OpenShe
 function OpenSheet(props: SheetProps) {
   const { title, description, onClose, onSave, saveLabel, saveDisabled, busy, dirty, bare, footer, children } = props;
   const { t } = useTranslation();
+  const visible = useModalTurn();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   // A large heading that stayed in view would leave no room for the form.
@@ -59,7 +61,14 @@ function OpenSheet(props: SheetProps) {
 
   // The modal brings the focus trap, Escape and Android's back button, and keeps the screen's React context.
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={askToClose}>
+    <Modal
+      visible={visible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={askToClose}
+    >
       <GestureHandlerRootView style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} onPress={askToClose} style={StyleSheet.absoluteFill} />
         <BottomSheet

@@ -26,7 +26,7 @@ function Playback({ uri, onRetry }: { uri: string; onRetry: () => void }) {
   const [source] = useState(absoluteUrl(uri));
   const player = useVideoPlayer(source);
   const { status } = useEvent(player, "statusChange", { status: player.status });
-  useEffect(() => player.play(), [player]);
+  useEffect(() => void player.play(), [player]);
 
   if (status !== "error")
     return <VideoView player={player} nativeControls playsInline contentFit="contain" style={styles.video} />;

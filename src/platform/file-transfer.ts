@@ -1,6 +1,7 @@
 import { fetch } from "expo/fetch";
 import { File, Paths, UploadType } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { DOWNLOADS } from "./device-files";
 import { fractionReceived, type Download, type Incoming, type Outgoing, type RawAnswer } from "./file-transfer.types";
 
 /** Streams the file from disk, after the fields. */
@@ -23,8 +24,8 @@ export async function receiveFile({ url, headers, fileName, signal, onProgress }
   const response = await fetch(url, { headers, signal });
   if (!response.ok || !response.body) return { status: response.status, text: await response.text() };
 
-  const file = new File(Paths.cache, fileName);
-  file.create({ overwrite: true });
+  const file = new File(Paths.cache, DOWNLOADS, fileName);
+  file.create({ overwrite: true, intermediates: true });
   const handle = file.open();
   try {
     const reader = response.body.getReader();

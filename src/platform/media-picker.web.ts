@@ -1,11 +1,16 @@
 // The libraries' web versions lose the whole selection to one file that the browser doesn't know, such as a HEIC on
 // Windows, and resize on the main thread. So the browser's own picker and decoder are used.
 import exifr from "exifr/dist/mini.umd.js";
-import type { PickedFile } from "./file-transfer.types";
-import { fitWithin, instantOfExifDate, JPEG_QUALITY, type PickedMedia } from "./media-picker.types";
+import {
+  fitWithin,
+  instantOfExifDate,
+  JPEG_QUALITY,
+  type Crop,
+  type Photo,
+  type PickedMedia,
+} from "./media-picker.types";
 
-export const PICKED_FILES_OUTLIVE_THE_APP = false;
-
+const PHOTOS = "image/*,.heic,.heif";
 const DATE_TIME_ORIGINAL = 0x9003;
 // Safari loads no video without a tap.
 const METADATA_WAIT_MS = 3000;
@@ -31,9 +36,8 @@ async function describe(file: File): Promise<PickedMedia> {
   return { uri, file, name: file.name, mimeType: file.type, bytes: file.size, isClip, ...known };
 }
 
-export async function pickMedia(_most: number): Promise<PickedMedia[] | "denied"> {
-  const accept = "image/*,video/*,.heic,.heif";
-  const input = Object.assign(document.createElement("input"), { type: "file", multiple: true, hidden: true, accept });
+async function openPicker(accept: string, multiple: boolean): Promise<PickedMedia[]> {
+  const input = Object.assign(document.createElement("input"), { type: "file", multiple, hidden: true, accept });
   // Safari drops the change event of an input that is not in the page.
   document.body.append(input);
   await new Promise((closed) => {
@@ -44,9 +48,14 @@ export async function pickMedia(_most: number): Promise<PickedMedia[] | "denied"
   return Promise.all(Array.from(input.files ?? [], describe));
 }
 
-export async function shrinkPhoto(photo: PickedFile, longSide: number): Promise<PickedFile> {
+export const pickMedia = (_most: number): Promise<PickedMedia[] | "denied"> => openPicker(`${PHOTOS},video/*`, true);
+
+export const pickPhoto = async (): Promise<PickedMedia | undefined> => (await openPicker(PHOTOS, false))[0];
+
+export async function shrinkPhoto(photo: Photo | PickedMedia, longSide: number, crop?: Crop): Promise<Photo> {
   const whole = await createImageBitmap(photo.file ?? (await (await fetch(photo.uri)).blob()));
-  const { width, height } = fitWithin(whole, longSide);
+  const part = crop ?? { originX: 0, originY: 0, width: whole.width, height: whole.height };
+  const { width, height } = fitWithin(part, longSide);
   const canvas = new OffscreenCanvas(width, height);
   const pen = canvas.getContext("2d");
   if (!pen) throw new Error("This browser has no canvas.");
@@ -54,8 +63,8 @@ export async function shrinkPhoto(photo: PickedFile, longSide: number): Promise<
   pen.fillStyle = "white";
   pen.fillRect(0, 0, width, height);
   pen.imageSmoothingQuality = "high";
-  pen.drawImage(whole, 0, 0, width, height);
+  pen.drawImage(whole, part.originX, part.originY, part.width, part.height, 0, 0, width, height);
   whole.close();
   const file = await canvas.convertToBlob({ type: "image/jpeg", quality: JPEG_QUALITY });
-  return { uri: URL.createObjectURL(file), file, name: photo.name, mimeType: file.type };
+  return { uri: URL.createObjectURL(file), file, width, height, name: photo.name, mimeType: file.type };
 }

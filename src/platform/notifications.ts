@@ -8,15 +8,20 @@ const load = async () => require("expo-notifications") as typeof import("expo-no
 
 /** The phone's own notifications, posted by the app itself. */
 export const notifications = {
-  /** Asks once; the system remembers the answer. */
+  /** Asks for as long as the system lets it: once on iOS, twice on Android. */
   async allow(channelName: string): Promise<boolean> {
     const sdk = await load();
     // Android asks for permission only once a channel exists.
     if (Platform.OS === "android") {
-      await sdk.setNotificationChannelAsync(CHANNEL, { name: channelName, importance: sdk.AndroidImportance.DEFAULT });
+      await sdk.setNotificationChannelAsync(CHANNEL, {
+        name: channelName,
+        importance: sdk.AndroidImportance.DEFAULT,
+        sound: null,
+      });
     }
     const known = await sdk.getPermissionsAsync();
-    return known.status === "undetermined" ? (await sdk.requestPermissionsAsync()).granted : known.granted;
+    // Not `status`: Android says "denied" before it has ever asked.
+    return !known.granted && known.canAskAgain ? (await sdk.requestPermissionsAsync()).granted : known.granted;
   },
 
   /** A later one with the same identifier replaces it. Silent, since the phone is at a funeral. */

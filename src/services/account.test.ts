@@ -1,14 +1,26 @@
-import { DONE, doneSchema, endpoint, getHall, hallArchived, serverFault, signInNeeded } from "@memorial/domain";
+import {
+  DONE,
+  doneSchema,
+  endpoint,
+  getHall,
+  hallArchived,
+  serverFault,
+  signInNeeded,
+  signOut,
+} from "@memorial/domain";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { onlineManager, QueryObserver } from "@tanstack/react-query";
+import { File, Paths } from "expo-file-system";
+import { Image } from "expo-image";
 import { z } from "zod";
 import { endSession, startSession, useSessionStore } from "@/state";
-import { aUser, cannedServer, HALL_ID } from "@/test";
+import { aUser, cannedServer, HALL_ID, willPick } from "@/test";
 import { followAccount } from "./account";
 import { discardCache, queryClient } from "./cache";
-import { mishap } from "./call-error";
+import { CallError, mishap } from "./call-error";
 import { onEditSaved, queueEdit, stopRetrying } from "./edit-queue";
 import { dismissEdit, unloadEdits, useEditStore } from "./edit-store";
+import { signOutHere } from "./sign-out";
 
 const addNote = endpoint({
   method: "POST",
@@ -179,6 +191,32 @@ describe("the cache", () => {
     expect(queryClient.getQueryData(["older"])).toBeUndefined();
   });
 
+  it("keeps a draft when it is full, however old the draft is", async () => {
+    const meta = { offline: true, draft: true };
+    await queryClient.fetchQuery({ queryKey: ["draft"], queryFn: () => "감사".repeat(400_000), meta });
+    await pass(1000);
+    await read("newer", () => "삼가".repeat(500_000));
+    await pass(1000);
+    await restartApp();
+    expect(queryClient.getQueryData(["draft"])).toHaveLength(800_000);
+  });
+
+  it("writes only when an answer has changed, and forgets one that is refused", async () => {
+    await read("kept", () => ({ name: "first" }));
+    await pass(1000);
+    AsyncStorage.multiSet.mockClear();
+    await read("kept", () => ({ name: "first" }));
+    await pass(1000);
+    expect(AsyncStorage.multiSet).not.toHaveBeenCalled();
+
+    await read("kept", () => ({ name: "second" }));
+    await pass(1000);
+    expect(await stored()).toContain("second");
+    await read("kept", () => Promise.reject(new CallError("not_found", "", { status: 404 }))).catch(() => undefined);
+    await pass(1000);
+    expect(await stored()).not.toContain("second");
+  });
+
   it("is wiped at sign-out with the queue, even with a save still due", async () => {
     server.answer(addNote, serverFault());
     await note("a");
@@ -189,5 +227,47 @@ describe("the cache", () => {
     await pass(10_000);
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
     expect(queryClient.getQueryCache().getAll()).toEqual([]);
+  });
+});
+
+describe("signing out", () => {
+  const revoked = () => server.requestsTo(signOut).map(({ headers }) => headers.Authorization);
+
+  it("offline ends the session on the server later, over a restart and under the next person", async () => {
+    server.answer(signOut, serverFault());
+    onlineManager.setOnline(false);
+    await signOutHere();
+    await restartApp();
+    expect(useSessionStore.getState().session).toBeNull();
+
+    await startSession({ token: "next", role: "family", user: aUser({ id: "someone-else" }) });
+    onlineManager.setOnline(true);
+    await pass();
+    server.answer(signOut, DONE);
+    await pass(5 * 60_000);
+    expect(revoked()).toEqual(["Bearer token", "Bearer token"]);
+  });
+
+  it("stops at a session that has ended already, and leaves the next one alone", async () => {
+    server.answer(signOut, signInNeeded());
+    onlineManager.setOnline(false);
+    await signOutHere();
+    await startSession({ token: "next", role: "family", user: aUser() });
+    onlineManager.setOnline(true);
+    await pass(5 * 60_000);
+    expect(revoked()).toHaveLength(1);
+    expect(useSessionStore.getState().session.token).toBe("next");
+  });
+
+  it("erases picked photos, downloads and cached pictures", async () => {
+    server.answer(signOut, DONE);
+    const guestList = new File(Paths.cache, "downloads", "guests.xlsx");
+    guestList.create({ intermediates: true });
+    const photo = new File(willPick({})[0].uri);
+    Image.clearDiskCache.mockClear();
+    await signOutHere();
+    await pass();
+    expect([guestList.exists, photo.exists]).toEqual([false, false]);
+    expect(Image.clearDiskCache).toHaveBeenCalled();
   });
 });

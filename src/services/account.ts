@@ -1,9 +1,11 @@
 import { onlineManager } from "@tanstack/react-query";
+import { eraseAccountFiles } from "@/platform/device-files";
 import { restoreSession, useSessionStore } from "@/state/session";
 import { discardCache, openCache } from "./cache";
 import { reportError } from "./crash-reports";
 import { sendEdits, stopRetrying } from "./edit-queue";
 import { loadEdits, unloadEdits } from "./edit-store";
+import { finishSignOuts } from "./sign-out";
 
 /** Loads what the device keeps for one person. Returns a function that removes it. */
 async function openAccount(userId: string) {
@@ -14,7 +16,9 @@ async function openAccount(userId: string) {
     stopWatching();
     stopRetrying();
     // After an expiry the edits wait for the same person to sign in again.
-    await Promise.all([discardCache(), unloadEdits({ erase: !expired })]);
+    await Promise.all(
+      [discardCache(), unloadEdits({ erase: !expired }), eraseAccountFiles()].map((step) => step.catch(reportError)),
+    );
   };
 }
 
@@ -37,6 +41,10 @@ export async function followAccount(): Promise<() => void> {
   const stop = useSessionStore.subscribe(({ session, expired }, before) => {
     if (session?.user.id !== before.session?.user.id) switchTo(session?.user.id, expired);
   });
+  const stopRevoking = finishSignOuts();
   await turn;
-  return stop;
+  return () => {
+    stop();
+    stopRevoking();
+  };
 }

@@ -3,7 +3,7 @@ import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persi
 import { QueryClient, type InfiniteData, type Query } from "@tanstack/react-query";
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
   type PersistedClient,
 } from "@tanstack/react-query-persist-client";
 import { CallError } from "./call-error";
@@ -12,7 +12,8 @@ import { largeStorage } from "./large-storage";
 declare module "@tanstack/react-query" {
   interface Register {
     defaultError: CallError;
-    queryMeta: { offline?: boolean };
+    /** `offline` is the allow-list. A `draft` is the person's own input, which the server can't give again. */
+    queryMeta: { offline?: boolean; draft?: boolean };
   }
 }
 
@@ -73,26 +74,37 @@ function firstPages(data: unknown): unknown {
   return { pages: pages.slice(0, MOST_PAGES_KEPT), pageParams: pageParams.slice(0, MOST_PAGES_KEPT) };
 }
 
-/** Keeps the most recently read answers that fit. */
-function serialize(stored: PersistedClient): string {
-  const newestFirst = [...stored.clientState.queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+type StoredQuery = PersistedClient["clientState"]["queries"][number];
+
+const textsByAnswer = new WeakMap<object, string>();
+
+/** One answer changes at a time, and a phone is slow to write out all the others again. */
+function textOfAnswer(data: unknown): string {
+  if (typeof data !== "object" || data === null) return JSON.stringify(data);
+  const text = textsByAnswer.get(data) ?? JSON.stringify(firstPages(data));
+  textsByAnswer.set(data, text);
+  return text;
+}
+
+function textOfQuery({ promise: _promise, state: { data, ...state }, ...query }: StoredQuery): string {
+  // A failed refresh must not cost the last good answer, and whatever is restored is due for a refresh.
+  const settled = { ...state, status: "success", error: null, fetchFailureReason: null, isInvalidated: true };
+  const unclosed = JSON.stringify({ ...query, state: settled }).slice(0, -"}}".length);
+  return `${unclosed},"data":${textOfAnswer(data)}}}`;
+}
+
+const worthKeepingFirst = (a: StoredQuery, b: StoredQuery) =>
+  Number(!a.meta?.draft) - Number(!b.meta?.draft) || b.state.dataUpdatedAt - a.state.dataUpdatedAt;
+
+/** Keeps the drafts, then the most recently read answers that fit. */
+function serialize({ buster, timestamp, clientState }: PersistedClient): string {
   let room = MOST_CHARACTERS_KEPT;
-  const queries = newestFirst.flatMap(({ promise: _promise, state, ...query }) => {
-    // A failed refresh must not cost the last good answer, and whatever is restored is due for a refresh.
-    const settled = {
-      ...state,
-      data: firstPages(state.data),
-      status: "success",
-      error: null,
-      fetchFailureReason: null,
-      isInvalidated: true,
-    };
-    const text = JSON.stringify({ ...query, state: settled });
+  const queries = [...clientState.queries].sort(worthKeepingFirst).flatMap((query) => {
+    const text = textOfQuery(query);
     if (text.length > room) return [];
     room -= text.length;
     return [text];
   });
-  const { buster, timestamp } = stored;
   return `{"buster":"${buster}","timestamp":${timestamp},"clientState":{"mutations":[],"queries":[${queries.join()}]}}`;
 }
 
@@ -126,9 +138,15 @@ export async function openCache(userId: string): Promise<void> {
   const options = { queryClient, persister, buster: CACHE_FORMAT };
   // An unreadable cache is discarded, and the server has it all.
   await persistQueryClientRestore({ ...options, maxAge: KEPT_FOR_MS }).catch(() => undefined);
-  const stopSaving = persistQueryClientSubscribe({
-    ...options,
-    dehydrateOptions: { shouldDehydrateQuery: isKept },
+  const save = () => void persistQueryClientSave({ ...options, dehydrateOptions: { shouldDehydrateQuery: isKept } });
+  // A poll that finds nothing new gives the same object again, and writes nothing.
+  const lastSaved = new WeakMap<Query, unknown>();
+  const stopSaving = queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (!query.meta?.offline || (type !== "updated" && type !== "removed")) return;
+    const kept = type === "updated" && isKept(query) ? query.state.data : null;
+    if (lastSaved.get(query) === kept) return;
+    lastSaved.set(query, kept);
+    save();
   });
   wipeOpenCache = async () => {
     wiped = true;

@@ -1,7 +1,7 @@
 import { refusalBodySchema } from "@memorial/domain";
 import { i18n } from "@/locales";
 
-type Mishap = "offline" | "timedOut" | "unreachable" | "cancelled" | "unexpected";
+type Mishap = "offline" | "timedOut" | "unreachable" | "cancelled" | "notPicked" | "unexpected";
 
 interface Details {
   status?: number;

@@ -16,14 +16,15 @@ export interface AnyRequest {
 interface CallOptions {
   idempotencyKey?: string;
   signal?: AbortSignal;
+  /** In place of the current session's. */
+  token?: string;
 }
 
 type Route = Pick<Endpoint, "method" | "path">;
 
 export const http = axios.create({ baseURL: SERVER_URL, timeout: LIMITS.requestTimeoutMs, validateStatus: null });
 
-export function requestHeaders(idempotencyKey?: string): Record<string, string> {
-  const token = currentSession()?.token;
+export function requestHeaders(idempotencyKey?: string, token = currentSession()?.token): Record<string, string> {
   return {
     "Accept-Language": currentLanguage(),
     ...(token && { Authorization: `Bearer ${token}` }),
@@ -53,7 +54,7 @@ function failureInTransit(error: unknown): never {
 
 export async function callRoute(route: Route, request: AnyRequest, options: CallOptions = {}): Promise<unknown> {
   if (!isOnline()) throw mishap("offline");
-  const headers = requestHeaders(options.idempotencyKey);
+  const headers = requestHeaders(options.idempotencyKey, options.token);
   const { status, data } = await http
     .request<unknown>({
       method: route.method,

@@ -40,3 +40,15 @@ it("scrubs both non-fatal errors and crashes on their way to Crashlytics", () =>
   handler(new Error("No row for 홍길동"), true);
   expect(sdkHandler).toHaveBeenCalledWith(expect.objectContaining({ message: "No row for *" }), true);
 });
+
+it("reports a rejection that nothing handled, which Hermes tracks by itself", () => {
+  const enablePromiseRejectionTracker = jest.fn();
+  global.HermesInternal = { enablePromiseRejectionTracker };
+  jest.replaceProperty(global, "__DEV__", false);
+  Constants.expoConfig.extra.crashlytics = ["ios", "android"];
+  startCrashReports();
+  jest.restoreAllMocks();
+
+  enablePromiseRejectionTracker.mock.lastCall[0].onUnhandled(1, new Error("Lost 홍길동"));
+  expect(recordError).toHaveBeenLastCalledWith("sdk", expect.objectContaining({ message: "Lost *" }));
+});

@@ -1,22 +1,20 @@
 import { createHall, Refusal } from "@memorial/domain";
-import { onlineManager } from "@tanstack/react-query";
-import { UploadType } from "expo-file-system";
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { fetch } from "expo/fetch";
+import { File, UploadType } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
 import "@/test";
-import { upload } from "./files";
+import { downloadAndShare, upload } from "./files";
 
 let mockTask;
 
-jest.mock("expo-file-system", () => ({
-  UploadType: { MULTIPART: 1 },
-  File: class {
-    createUploadTask = (url, options) => ({
-      uploadAsync: () =>
-        new Promise((finish, fail) => {
-          mockTask = { url, options, finish };
-          options.signal.addEventListener("abort", () => fail(new Error("aborted")));
-        }),
-    });
-  },
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+jest.spyOn(File.prototype, "createUploadTask").mockImplementation((url, options) => ({
+  uploadAsync: () =>
+    new Promise((finish, fail) => {
+      mockTask = { url, options, finish };
+      options.signal.addEventListener("abort", () => fail(new Error("aborted")));
+    }),
 }));
 
 const start = (options = {}) =>
@@ -43,6 +41,29 @@ it("times out after 15 s without progress", async () => {
   mockTask.options.onProgress({ bytesSent: 1, totalBytes: 50 });
   await jest.advanceTimersByTimeAsync(15_000);
   expect(await result).toMatchObject({ code: "timedOut", retryable: true });
+});
+
+it("does not count the time that the app spent suspended as a stall", async () => {
+  const result = start();
+  focusManager.setFocused(false);
+  await jest.advanceTimersByTimeAsync(10 * 60_000);
+  focusManager.setFocused(true);
+  await jest.advanceTimersByTimeAsync(14_000);
+  expect(mockTask.options.signal.aborted).toBe(false);
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(await result).toMatchObject({ code: "timedOut" });
+});
+
+it("writes a download to disk piece by piece, under a name that Android can open, and shares it", async () => {
+  const pieces = ["first ", "second"].map((text) => new TextEncoder().encode(text));
+  const read = async () => ({ done: pieces.length === 0, value: pieces.shift() });
+  const headers = new Map([["content-type", "video/mp4"]]);
+  fetch.mockResolvedValueOnce({ ok: true, headers, body: { getReader: () => ({ read }) } });
+  await downloadAndShare("/files/film", "[故] 홍길동.mp4");
+  const [uri, options] = shareAsync.mock.lastCall;
+  expect(decodeURI(uri)).toMatch(/\/downloads\/_故_ 홍길동\.mp4$/);
+  expect(new File(uri).textSync()).toBe("first second");
+  expect(options).toEqual({ mimeType: "video/mp4" });
 });
 
 it("tells a refusal, a cancellation and being offline apart", async () => {

@@ -1,4 +1,5 @@
 import { LIMITS, MINUTE_MS, type Endpoint, type RequestOf, type ResponseOf } from "@memorial/domain";
+import { focusManager } from "@tanstack/react-query";
 import { receiveFile, sendFile } from "@/platform/file-transfer";
 import type { PickedFile, RawAnswer, Transfer } from "@/platform/file-transfer.types";
 import { refusalOf, requestHeaders, urlOf, type AnyRequest } from "./call";
@@ -32,14 +33,23 @@ async function untilStalled<Result>(
   if (signal?.aborted) throw mishap("cancelled");
   const controller = new AbortController();
   const abort = () => controller.abort();
-  let stall = setTimeout(abort, firstWaitMs);
+  let patienceMs = firstWaitMs;
+  let stall: ReturnType<typeof setTimeout> | undefined;
+
+  // iOS goes on uploading while the app is suspended and hears no progress, so only time on screen counts.
+  function wait() {
+    clearTimeout(stall);
+    stall = setTimeout(() => focusManager.isFocused() && abort(), patienceMs);
+  }
+  const stopWatchingFocus = focusManager.subscribe(wait);
+  wait();
   signal?.addEventListener("abort", abort);
   try {
     return await transfer({
       signal: controller.signal,
       onProgress(fraction) {
-        clearTimeout(stall);
-        stall = setTimeout(abort, fraction < 1 ? LIMITS.requestTimeoutMs : SERVER_WORK_MS);
+        patienceMs = fraction < 1 ? LIMITS.requestTimeoutMs : SERVER_WORK_MS;
+        wait();
         onProgress?.(fraction);
       },
     });
@@ -49,6 +59,7 @@ async function untilStalled<Result>(
     throw mishap(controller.signal.aborted ? "timedOut" : "unreachable");
   } finally {
     clearTimeout(stall);
+    stopWatchingFocus();
     signal?.removeEventListener("abort", abort);
   }
 }
@@ -83,7 +94,8 @@ export const addressOf = <E extends Endpoint>(endpoint: E, request: RequestOf<E>
 export async function downloadAndShare(address: string, name: string, options: TransferOptions = {}): Promise<void> {
   const url = absoluteUrl(address);
   const headers = url.startsWith(`${SERVER_URL}/`) ? requestHeaders() : {};
-  const fileName = name.replace(/[\\/:*?"<>|#%]/g, "_");
+  // Besides what a file system refuses, Android can't parse a file's address that holds [, ] or ^.
+  const fileName = name.replace(/[\\/:*?"<>|#%[\]^]/g, "_");
   const download = await untilStalled(
     (controls) => receiveFile({ url, headers, fileName, ...controls }),
     options,

@@ -9,6 +9,8 @@ export { onEditSaved, queueEdit, useEdits, useUnsavedEditCount, type EditOf } fr
 export { dismissEdit } from "./edit-store";
 export { everyPage } from "./every-page";
 export { addressOf, downloadAndShare, upload } from "./files";
+export { pickMedia, pickPhoto } from "./photos";
 export { getResource, setResource, useInstallation, useList, useResource } from "./queries";
 export { absoluteUrl, SERVER_URL } from "./server-address";
 export { copyText, openLink, readClipboard, shareText } from "./share";
+export { signOutHere } from "./sign-out";

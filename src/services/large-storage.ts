@@ -1,7 +1,18 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 // Android can't read back a row of more than 2 MB, and Hangul takes three bytes a character.
-const PIECE = /[^]{1,400000}/gu;
+const PIECE_LENGTH = 400_000;
+
+/** Never cuts through an emoji, whose halves could not be stored. */
+function split(value: string): string[] {
+  const pieces = [];
+  for (let start = 0, end = 0; start < value.length; start = end) {
+    end = start + PIECE_LENGTH;
+    if (Number(value.codePointAt(end - 1)) > 0xffff) end++;
+    pieces.push(value.slice(start, end));
+  }
+  return pieces;
+}
 
 const piecesOf = async (key: string) =>
   (await AsyncStorage.getAllKeys()).filter((stored) => stored.startsWith(`${key}#`)).sort();
@@ -16,7 +27,7 @@ export const largeStorage = {
   },
 
   async setItem(key: string, value: string): Promise<void> {
-    const entries = (value.match(PIECE) ?? []).map((piece, index): [string, string] => [
+    const entries = split(value).map((piece, index): [string, string] => [
       `${key}#${String(index).padStart(3, "0")}`,
       piece,
     ]);

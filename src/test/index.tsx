@@ -1,7 +1,7 @@
 import { getHall, getInstallation, getMe, type HallDetail, type Language, type Role } from "@memorial/domain";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { notifyManager, onlineManager, QueryClientProvider } from "@tanstack/react-query";
-import { act, cleanup, screen } from "@testing-library/react-native";
+import { act, cleanupAsync, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { renderRouter } from "expo-router/testing-library";
 import type { ReactElement } from "react";
@@ -18,6 +18,7 @@ import { aHall, anInstallation, aUser } from "./fixtures";
 
 export * from "./canned-server";
 export * from "./fixtures";
+export { sizeOf, willPick } from "./photo-library";
 
 interface Situation {
   /** `null` is signed out. */
@@ -35,7 +36,7 @@ notifyManager.setNotifyFunction((notify) => void act(notify));
 beforeEach(() => void jest.useRealTimers());
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   stopRetrying();
   hideToast();
   queryClient.clear();

@@ -1,5 +1,13 @@
 import "react-native-gesture-handler/jestSetup";
 
+// Node has these and the phone's engine, Hermes, can't be relied on to.
+for (const name of ["Segmenter", "PluralRules", "RelativeTimeFormat", "ListFormat", "DisplayNames"]) delete Intl[name];
+delete Array.prototype.toSorted;
+delete String.prototype.toWellFormed;
+delete String.prototype.isWellFormed;
+delete Object.groupBy;
+delete Map.groupBy;
+
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
@@ -15,20 +23,36 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   default: "DateTimePicker",
   DateTimePickerAndroid: { open: jest.fn() },
 }));
-jest.mock("expo-image", () => ({ Image: "Image" }));
+jest.mock("expo-image", () => ({
+  Image: Object.assign((props) => require("react").createElement("Image", props), {
+    clearDiskCache: jest.fn(async () => true),
+  }),
+}));
+jest.mock("expo-image-picker", () => ({
+  requestMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  launchImageLibraryAsync: jest.fn(async () => ({ canceled: true, assets: null })),
+}));
+jest.mock("expo-image-manipulator", () => ({
+  SaveFormat: { JPEG: "jpeg", PNG: "png" },
+  ImageManipulator: { manipulate: jest.fn((uri) => require("./photo-library").manipulate(uri)) },
+}));
+jest.mock("@/platform/modal-turn", () => ({ holdModals: jest.fn(), useModalTurn: () => true }));
 jest.mock("expo-localization", () => ({ getLocales: () => [{ languageTag: "ko-KR" }] }));
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
 jest.mock("expo/fetch", () => ({ fetch: jest.fn(() => new Promise(() => undefined)) }));
 
 jest.mock("expo-network", () => ({
-  getNetworkStateAsync: async () => ({ isConnected: true }),
-  addNetworkStateListener: () => ({ remove: () => undefined }),
+  getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
+  addNetworkStateListener: jest.fn(() => ({ remove: () => undefined })),
 }));
 
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { DEFAULT: 5 },
   setNotificationChannelAsync: jest.fn(),
-  getPermissionsAsync: jest.fn(async () => ({ status: "undetermined", granted: false })),
+  getPermissionsAsync: jest.fn(async () => {
+    const status = process.env.EXPO_OS === "android" ? "denied" : "undetermined";
+    return { status, granted: false, canAskAgain: true };
+  }),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   scheduleNotificationAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(() => null),
@@ -67,7 +91,6 @@ jest.mock("react-native-sortables", () => ({
 }));
 
 // Its import subclasses a native class, which jest-expo has no stand-in for.
-
 jest.mock("expo-contacts", () => ({
   Contact: { getAllDetails: jest.fn(async () => []) },
   ContactField: {},

@@ -9,7 +9,7 @@ export function useKept<Value>(name: string, initial: Value): [Value, (value: Va
     queryFn: skipToken,
     gcTime: Infinity,
     structuralSharing: false,
-    meta: { offline: true },
+    meta: { offline: true, draft: true },
   });
   return [data ?? initial, (value) => void client.setQueryData<Value>(queryKey, () => value)];
 }

@@ -1,10 +1,10 @@
-import { formatPhone, signOut } from "@memorial/domain";
+import { formatPhone } from "@memorial/domain";
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, confirm, Row, Screen, SectionHeader } from "@/components";
-import { call, useInstallation, useUnsavedEditCount } from "@/services";
-import { endSession, useUser } from "@/state";
+import { signOutHere, useInstallation, useUnsavedEditCount } from "@/services";
+import { useUser } from "@/state";
 import { EmailSheet, NameSheet } from "./AccountSheets";
 import { FuneralHomeSheet } from "./FuneralHomeForm";
 import { SessionsSheet } from "./SessionsSheet";
@@ -20,10 +20,7 @@ function SignOutRow() {
       confirmLabel: t(count > 0 ? "signOut.discard" : "signOut.title"),
       destructive: count > 0,
     });
-    if (!agreed) return;
-    // The device forgets the session whether or not the server can be told.
-    call(signOut, {}).catch(() => undefined);
-    await endSession();
+    if (agreed) await signOutHere();
   }
 
   return <Row danger icon="log-out-outline" title={t("signOut.title")} onPress={leave} />;

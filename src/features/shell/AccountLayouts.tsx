@@ -4,6 +4,7 @@ import { Tabs } from "expo-router/js-tabs";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Surround, type DockItem } from "@/components";
+import { openUploads } from "@/features/video";
 import { reportError, useInstallation, useResource } from "@/services";
 import { updateUser, useIsAdmin } from "@/state";
 import { Landing } from "./Landing";
@@ -26,6 +27,7 @@ export function SignedInLayout() {
   const { data: me } = useResource(getMe, {}, { scope: "me" });
   const { data: installation } = useInstallation();
 
+  useEffect(() => void openUploads(), []);
   useEffect(() => {
     if (me) updateUser(me).catch(reportError);
   }, [me]);

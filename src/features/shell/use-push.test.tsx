@@ -22,10 +22,11 @@ it("gives the server this device's token", async () => {
   const app = await listen();
   await waitFor(() => expect(app.requestsTo(savePushToken)).toHaveLength(1));
   expect(app.requestsTo(savePushToken)[0].body).toEqual({ token: await pushGateway.register() });
+  expect(Notifications.requestPermissionsAsync).toHaveBeenCalled();
 });
 
 it("has no token, and does not ask again, once notifications were refused", async () => {
-  Notifications.getPermissionsAsync.mockResolvedValueOnce({ status: "denied", granted: false });
+  Notifications.getPermissionsAsync.mockResolvedValueOnce({ status: "denied", granted: false, canAskAgain: false });
   expect(await pushGateway.register()).toBeNull();
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
 });

@@ -8,12 +8,11 @@ import {
   type GiftItemForm,
 } from "@memorial/domain";
 import { randomUUID } from "expo-crypto";
-import { launchImageLibraryAsync } from "expo-image-picker";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { ActionError, Button, FormTextField, Inline, Picture, Sheet, SwitchRow, useSchemaForm } from "@/components";
-import { call, refresh, upload, useTask, type PickedFile } from "@/services";
+import { call, pickPhoto, refresh, upload, useTask, type PickedFile } from "@/services";
 
 const typedItemSchema = giftItemFormSchema.extend({ price: typedPriceSchema });
 
@@ -27,11 +26,7 @@ export function GiftItemSheet({ item, onClose }: { item?: GiftItem; onClose: () 
   // A gift whose picture was refused is already saved, so another try edits it.
   const savedId = useRef(item?.id);
 
-  const choosing = useTask(async () => {
-    const [asset] = (await launchImageLibraryAsync({ mediaTypes: ["images"] })).assets ?? [];
-    if (asset)
-      setPicture({ uri: asset.uri, name: asset.fileName ?? undefined, mimeType: asset.mimeType, file: asset.file });
-  });
+  const choosing = useTask(pickPhoto, { onSuccess: (picked) => picked && setPicture(picked) });
 
   const saving = useTask(
     async (body: GiftItemForm) => {

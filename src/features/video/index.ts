@@ -1,2 +1,3 @@
 export { OnsiteFootage } from "./OnsiteFootage";
+export { openUploads } from "./uploader";
 export { VideoMakerScreen } from "./VideoMakerScreen";

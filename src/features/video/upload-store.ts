@@ -1,7 +1,7 @@
 import type { MediaKind } from "@memorial/domain";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
+import { createJSONStorage, persist, type StateStorage } from "zustand/middleware";
 import type { PickedMedia } from "@/platform/media-picker.types";
 
 export interface Upload {
@@ -18,11 +18,19 @@ export interface Upload {
   previewUri?: string;
 }
 
+// An empty list leaves nothing on the device.
+const storage: StateStorage = {
+  getItem: (key) => AsyncStorage.getItem(key),
+  removeItem: (key) => AsyncStorage.removeItem(key),
+  setItem: (key, text): Promise<void> =>
+    useUploadStore.getState().uploads.length > 0 ? AsyncStorage.setItem(key, text) : AsyncStorage.removeItem(key),
+};
+
 /** Picked files that the server doesn't have yet. The list is kept on the device, so a restart can go on with it. */
 export const useUploadStore = create(
   persist(() => ({ uploads: [] as Upload[] }), {
     name: "uploads",
-    storage: createJSONStorage(() => AsyncStorage),
+    storage: createJSONStorage(() => storage),
     skipHydration: true,
   }),
 );

@@ -1,7 +1,8 @@
 import { PHOTO_LONG_SIDE, uploadMedia } from "@memorial/domain";
-import { onlineManager } from "@tanstack/react-query";
+import { focusManager, onlineManager } from "@tanstack/react-query";
 import { i18n } from "@/locales";
-import { PICKED_FILES_OUTLIVE_THE_APP, shrinkPhoto } from "@/platform/media-picker";
+import { discardCopy, isAtHand } from "@/platform/device-files";
+import { shrinkPhoto } from "@/platform/media-picker";
 import { isOnline, refresh, toCallError, upload } from "@/services";
 import { currentSession, useSessionStore } from "@/state";
 import { showUploadedItem } from "./media-queries";
@@ -14,23 +15,29 @@ const sending = new Map<string, AbortController>();
 let shrinking: Promise<unknown> = Promise.resolve();
 let opening: Promise<void> | undefined;
 
-/** A photo that this device can't read, such as a HEIC in a browser, goes as it is. */
-async function fileToSend({ id, media }: Upload) {
-  if (media.isClip) return media;
-  const shrunk = shrinking.then(() => shrinkPhoto(media, PHOTO_LONG_SIDE)).catch(() => null);
+/** A photo's small copy takes its place. One that this device can't read, such as a HEIC in a browser, goes as it is. */
+async function fileToSend({ id, media, previewUri }: Upload, signal: AbortSignal) {
+  if (media.isClip || media.uri === previewUri) return media;
+  const shrunk = shrinking.then(() => (signal.aborted ? null : shrinkPhoto(media, PHOTO_LONG_SIDE))).catch(() => null);
   shrinking = shrunk;
   const small = await shrunk;
-  if (small) patchUpload(id, { previewUri: small.uri });
-  return small ?? media;
+  if (!small) return media;
+  patchUpload(id, { media: { ...media, ...small, name: media.name }, previewUri: small.uri });
+  discardCopy(signal.aborted ? small : media);
+  return small;
 }
 
 async function send(entry: Upload, signal: AbortSignal) {
   const { id, hallId, kind, order, media } = entry;
+  if (!isAtHand(media)) {
+    return patchUpload(id, { state: "refused", reason: i18n.t("video:uploads.pickAgain", { name: media.name }) });
+  }
   patchUpload(id, { state: "sending", reason: undefined });
+  useUploadProgress.setState({ [id]: 0 });
   try {
     const item = await upload(uploadMedia, {
       fields: { hallId, kind, order, takenAt: media.takenAt },
-      file: await fileToSend(entry),
+      file: await fileToSend(entry, signal),
       onProgress: (fraction) => useUploadProgress.setState({ [id]: fraction }),
       signal,
     });
@@ -68,14 +75,13 @@ export function resumeUploads(): void {
 }
 
 export function dropUploads(isDropped: (upload: Upload) => boolean): void {
-  for (const { id } of useUploadStore.getState().uploads.filter(isDropped)) sending.get(id)?.abort();
+  const dropped = useUploadStore.getState().uploads.filter(isDropped);
+  if (dropped.length === 0) return;
+  for (const { id, media } of dropped) {
+    sending.get(id)?.abort();
+    discardCopy(media);
+  }
   changeUploads((uploads) => uploads.filter((one) => !isDropped(one)));
-}
-
-function afterRestart(entry: Upload): Upload {
-  if (entry.state === "refused") return entry;
-  if (PICKED_FILES_OUTLIVE_THE_APP) return { ...entry, state: "waiting" };
-  return { ...entry, state: "refused", reason: i18n.t("video:uploads.pickAgain", { name: entry.media.name }) };
 }
 
 const dropOthersUploads = () => dropUploads(({ userId }) => userId !== currentSession()?.user.id);
@@ -84,9 +90,10 @@ const dropOthersUploads = () => dropUploads(({ userId }) => userId !== currentSe
 export function openUploads(): Promise<void> {
   opening ??= Promise.resolve(useUploadStore.persist.rehydrate()).then(() => {
     dropOthersUploads();
-    changeUploads((uploads) => uploads.map(afterRestart));
+    changeUploads((uploads) => uploads.map((one) => (one.state === "refused" ? one : { ...one, state: "waiting" })));
     useSessionStore.subscribe(dropOthersUploads);
     onlineManager.subscribe((online) => online && resumeUploads());
+    focusManager.subscribe((focused) => focused && resumeUploads());
     sendWaiting();
   });
   return opening;

@@ -7,13 +7,12 @@ import {
   type MediaKind,
 } from "@memorial/domain";
 import { randomUUID } from "expo-crypto";
-import { useEffect, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import { useLanguage } from "@/locales";
-import { pickMedia } from "@/platform/media-picker";
-import { isOnline, mishap, useTask } from "@/services";
+import { isOnline, mishap, pickMedia, useTask } from "@/services";
 import { useHallId, useUser } from "@/state";
 import { useUploadStore, type Upload } from "./upload-store";
-import { addUploads, dropUploads, openUploads } from "./uploader";
+import { addUploads, dropUploads } from "./uploader";
 
 export type Picking = ReturnType<typeof usePicking>;
 
@@ -28,7 +27,6 @@ export function usePicking(stored: readonly MediaItem[], { onsite = false } = {}
     () => everyUpload.filter((upload) => upload.hallId === hallId && (upload.kind === "onsite") === onsite),
     [everyUpload, hallId, onsite],
   );
-  useEffect(() => void openUploads(), []);
 
   const pick = useTask(async () => {
     if (!isOnline()) throw mishap("offline");

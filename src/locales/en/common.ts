@@ -34,6 +34,8 @@ export default {
   timedOut: "The server took too long to answer. Please try again.",
   unreachable: "The server couldn't be reached. Check your connection and try again.",
   unexpected: "Something went wrong. Please try again.",
+  notPicked:
+    "What you picked couldn't be brought in. Check your connection and free storage, then pick a few at a time.",
   cancelled: "Cancelled.",
   videoFailed: "The video couldn't be played.",
   discard: {

@@ -46,7 +46,7 @@ export default {
     refused: "{{count}} couldn't be added",
     andMore: "and {{count}} more",
     interrupted: "{{count}} stopped while uploading",
-    pickAgain: "{{name}}: The page closed while it was uploading. Pick it again.",
+    pickAgain: "{{name}}: It didn't finish uploading. Pick it again.",
     cancelTitle: "Leave this file out?",
     giveUp: "Leave out",
   },

@@ -31,6 +31,7 @@ export default {
   timedOut: "서버가 응답하지 않습니다. 다시 시도해 주세요.",
   unreachable: "서버에 연결하지 못했습니다. 연결을 확인하고 다시 시도해 주세요.",
   unexpected: "문제가 생겼습니다. 다시 시도해 주세요.",
+  notPicked: "고르신 파일을 가져오지 못했습니다. 인터넷 연결과 저장 공간을 확인한 뒤 조금씩 나누어 골라 주세요.",
   cancelled: "취소했습니다.",
   videoFailed: "영상을 재생하지 못했습니다.",
   discard: {

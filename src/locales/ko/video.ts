@@ -43,7 +43,7 @@ export default {
     refused: "{{count}}개는 넣지 못했습니다",
     andMore: "그 밖에 {{count}}개",
     interrupted: "{{count}}개를 올리다가 멈췄습니다",
-    pickAgain: "{{name}}: 올리는 중에 창이 닫혔습니다. 다시 골라 주세요.",
+    pickAgain: "{{name}}: 끝까지 올리지 못했습니다. 다시 골라 주세요.",
     cancelTitle: "이 파일을 올리지 않을까요?",
     giveUp: "올리지 않기",
   },

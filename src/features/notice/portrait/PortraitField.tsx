@@ -1,48 +1,40 @@
 import { LIMITS, removePortrait, uploadPortrait } from "@memorial/domain";
-import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
-import { launchImageLibraryAsync, type ImagePickerAsset } from "expo-image-picker";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { ActionError, Button, Column, confirm, Inline, Picture, Text } from "@/components";
-import { upload, useAction, useTask, type PickedFile } from "@/services";
+import { shrinkPhoto } from "@/platform/media-picker";
+import type { Crop, Photo } from "@/platform/media-picker.types";
+import { pickPhoto, upload, useAction, useTask, type PickedFile } from "@/services";
 import { useEditor } from "../editor";
 import { showNotice } from "../use-notice";
 import { CropSheet } from "./CropSheet";
-import type { Crop } from "./framing";
 
-const QUALITY = 0.92;
+// Enough to cut one face out of a family photo.
+const LONG_SIDE_TO_CROP = 4096;
 
-async function cutOut({ uri }: ImagePickerAsset, crop: Crop): Promise<PickedFile> {
-  const width = Math.min(crop.width, LIMITS.portraitPixels.width);
-  const image = await ImageManipulator.manipulate(uri).crop(crop).resize({ width }).renderAsync();
-  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: QUALITY });
-  return { uri: saved.uri, name: "portrait.jpg", mimeType: "image/jpeg" };
-}
+const cutOut = (photo: Photo, crop: Crop) => shrinkPhoto(photo, LIMITS.portraitPixels.height, crop);
 
 export function PortraitField() {
   const { t } = useTranslation(["notice", "common"]);
   const { notice, readOnly } = useEditor();
-  const [photo, setPhoto] = useState<ImagePickerAsset | null>(null);
+  const [photo, setPhoto] = useState<Photo | null>(null);
   const params = { id: notice.hallId };
 
   const remove = useAction(removePortrait, { onSuccess: showNotice });
   const send = useTask(
-    async ({ asset, crop }: { asset: ImagePickerAsset; crop?: Crop }) => {
-      const file = crop ? await cutOut(asset, crop) : { ...asset, name: asset.fileName };
-      showNotice(await upload(uploadPortrait, { params, file }));
+    async (prepare: () => Promise<PickedFile>) => {
+      showNotice(await upload(uploadPortrait, { params, file: await prepare() }));
       setPhoto(null);
     },
     { scope: [notice.hallId, "hall"] },
   );
-  // The system's picker hands over one photo with no permission asked.
   const pick = useTask(async () => {
     send.reset();
-    const asset = (await launchImageLibraryAsync({ mediaTypes: "images", shouldDownloadFromNetwork: true }))
-      .assets?.[0];
-    // A browser can't show a HEIC, and reports no size: the server crops that one.
-    if (asset && asset.width > 0) setPhoto(asset);
-    else if (asset) await send.run({ asset });
+    const picked = await pickPhoto();
+    if (!picked) return;
+    // What this device can't read, such as a HEIC in a browser, the server crops.
+    await shrinkPhoto(picked, LONG_SIDE_TO_CROP).then(setPhoto, () => send.run(async () => picked));
   });
 
   async function askToRemove() {
@@ -68,7 +60,7 @@ export function PortraitField() {
               compact
               variant="secondary"
               label={t(notice.portraitUrl ? "portrait.change" : "portrait.choose")}
-              busy={send.busy}
+              busy={pick.busy || send.busy}
               onPress={() => pick.run()}
             />
           )}
@@ -83,7 +75,7 @@ export function PortraitField() {
         <CropSheet
           photo={photo}
           saving={send}
-          onSave={(crop) => send.run({ asset: photo, crop })}
+          onSave={(crop) => send.run(() => cutOut(photo, crop))}
           onClose={() => setPhoto(null)}
         />
       ) : (

@@ -1,15 +1,7 @@
 import { LIMITS } from "@memorial/domain";
+import type { Crop, Size } from "@/platform/media-picker.types";
 
-export interface Size {
-  width: number;
-  height: number;
-}
-
-/** The part of a photo that is kept, in the photo's pixels. */
-export interface Crop extends Size {
-  originX: number;
-  originY: number;
-}
+export type { Crop, Size };
 
 const SHAPE = LIMITS.portraitPixels.width / LIMITS.portraitPixels.height;
 const CLOSEST_ZOOM = 6;
