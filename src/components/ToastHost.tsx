@@ -1,4 +1,4 @@
-import { useEffect, useId } from "react";
+import { useEffect, useId, useLayoutEffect } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
@@ -16,7 +16,7 @@ const useHosts = create<string[]>(() => []);
 /** A sheet covers the app's own host and brings another. Only the newest speaks. */
 function useIsTopmost(): boolean {
   const id = useId();
-  useEffect(() => {
+  useLayoutEffect(() => {
     useHosts.setState((hosts) => [...hosts, id], true);
     return () => useHosts.setState((hosts) => hosts.filter((host) => host !== id), true);
   }, [id]);
