@@ -82,7 +82,10 @@ test("a guest's message raises an alert, and a tap opens Condolences", async ({ 
   const hall = `/halls/${funeral.hall.id}`;
   await funeral.family.patch(`${hall}/notice`, { changes: { mourners: [{ name: "홍상주", relation: "아들" }] } });
   const { body: notice } = await funeral.family.post(`${hall}/notice/publish`);
-  await Promise.all([page.waitForResponse(/\/events$/), openApp(funeral.family, `/hall/${funeral.hall.id}/members`)]);
+  await Promise.all([
+    page.waitForResponse(/\/me\/alerts/),
+    openApp(funeral.family, `/hall/${funeral.hall.id}/members`),
+  ]);
   await server.nobody.post(`/n/${notice.publicSlug}/condolences`, {
     kind: "message",
     name: "김조문",
@@ -90,4 +93,21 @@ test("a guest's message raises an alert, and a tap opens Condolences", async ({ 
   });
   await page.getByTestId("toast").getByRole("button", { name: "보기" }).click();
   await expect(page).toHaveURL(`/app/hall/${funeral.hall.id}/condolences`);
+});
+
+test("an admin hears of another hall, and a tap opens it", async ({ page, server, funeral, openApp }) => {
+  const other = await server.newHall({ deceasedName: "성춘향", room: "2호실" }, funeral.admin);
+  const hall = `/halls/${other.hall.id}`;
+  await other.family.patch(`${hall}/notice`, { changes: { mourners: [{ name: "성상주", relation: "딸" }] } });
+  const { body: notice } = await other.family.post(`${hall}/notice/publish`);
+  await Promise.all([page.waitForResponse(/\/me\/alerts/), openApp(funeral.admin, `/hall/${funeral.hall.id}`)]);
+  await server.nobody.post(`/n/${notice.publicSlug}/condolences`, {
+    kind: "message",
+    name: "김조문",
+    body: "애도합니다.",
+  });
+  await expect(page.getByTestId("toast")).toContainText("故 성춘향 · 2호실");
+  await page.getByTestId("toast").getByRole("button", { name: "보기" }).click();
+  await expect(page).toHaveURL(`/app/hall/${other.hall.id}/condolences`);
+  await expect(page.getByText("애도합니다.")).toBeVisible();
 });

@@ -126,11 +126,13 @@ describe.each(SERVERS)("$name", async ({ url, adminPhone, codeFor }) => {
     const { family, path, publish } = await newHall();
     const { publicSlug } = (await publish()).body;
     const stream = await family.listen(`${path}/events`);
+    const { latest } = (await family.get("/me/alerts")).body;
     await nobody.post(`/n/${publicSlug}/condolences`, { kind: "message", name: "성춘향", body: "명복을 빕니다." });
     await expect
       .poll(() => stream.events)
       .toContainEqual(expect.objectContaining({ name: "change", alert: "new_condolence" }));
     stream.close();
+    expect((await family.get(`/me/alerts?after=${latest}`)).body.alerts).toMatchObject([{ alert: "new_condolence" }]);
     const [{ id }] = (await family.get(`${path}/condolences?q=ㅅㅊㅎ`)).body.items;
     expect(verdict(await family.patch(`/condolences/${id}`, { body: "고친 글" }))).toBe("409 words_are_permanent");
     expect((await family.patch(`/condolences/${id}`, { hidden: true })).body.hidden).toBe(true);

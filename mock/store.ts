@@ -37,13 +37,15 @@ export class Store {
   readonly people: Person[] = [];
   readonly halls: Hall[] = [];
   readonly gifts: domain.GiftItem[] = [];
+  readonly alerts: { hall: Hall; alert: domain.Alert }[] = [];
   readonly sessions = new Map<string, Session>();
   readonly challenges = new Map<string, domain.Challenge>();
   readonly files = new Map<string, { type: string; bytes: Buffer }>();
   readonly events = new EventEmitter<Record<string, [domain.LiveEvent]>>().setMaxListeners(0);
 
-  publish({ id: hallId }: Hall, topic: domain.LiveTopic, alert?: domain.Alert) {
-    this.events.emit(hallId, { hallId, topic, alert });
+  publish(hall: Hall, topic: domain.LiveTopic, alert?: domain.Alert) {
+    if (alert) this.alerts.push({ hall, alert });
+    this.events.emit(hall.id, { hallId: hall.id, topic, alert });
   }
 
   /** The person with this number, who is added if they are new. */

@@ -15,6 +15,7 @@ import {
   requestEmailCode,
   revokeOtherSessions,
   revokeSession,
+  getAlerts,
   savePushToken,
   signOut,
   updateMe,
@@ -92,5 +93,12 @@ export const signInRoutes = [
   route(signOut, "signedIn", (call) => endSessions(call, (session) => session === call.session)),
   route(revokeSession, "signedIn", (call) => endSessions(call, ({ id }) => id === call.params.sessionId)),
   route(revokeOtherSessions, "signedIn", (call) => endSessions(call, (session) => session !== call.session)),
+  route(getAlerts, "signedIn", ({ store: { alerts }, person, query: { after = alerts.length } }) => ({
+    alerts: alerts
+      .slice(after)
+      .filter(({ hall }) => hall.members.has(person))
+      .map(({ hall: { id, deceasedName, room }, alert }) => ({ hallId: id, alert, deceasedName, room })),
+    latest: alerts.length,
+  })),
   route(savePushToken, "signedIn", () => DONE),
 ];

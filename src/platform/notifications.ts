@@ -25,9 +25,12 @@ export const notifications = {
   },
 
   /** A later one with the same identifier replaces it. Silent, since the phone is at a funeral. */
-  async show(identifier: string, body: string, data: Record<string, unknown>): Promise<void> {
+  async show(
+    identifier: string,
+    content: { title: string; body: string; data: Record<string, unknown> },
+  ): Promise<void> {
     const trigger = Platform.OS === "android" ? { channelId: CHANNEL } : null;
-    await (await load()).scheduleNotificationAsync({ identifier, content: { body, data, sound: false }, trigger });
+    await (await load()).scheduleNotificationAsync({ identifier, content: { ...content, sound: false }, trigger });
   },
 
   /** Also hears the tap that started the app. Resolves to a function that stops it. */

@@ -1,16 +1,13 @@
-import { LIMITS, liveEventSchema, streamHallEvents, type HallDetail, getHall, type LiveTopic } from "@memorial/domain";
+import { LIMITS, liveEventSchema, streamHallEvents, type LiveTopic } from "@memorial/domain";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { createParser, type EventSourceMessage } from "eventsource-parser";
 import { fetch } from "expo/fetch";
+import { checkAlerts, streamedHalls } from "./alerts";
 import { queryClient } from "./cache";
 import { requestHeaders, urlOf } from "./call";
-import { alertsBetween, pushGateway } from "./push";
-import { getResource } from "./queries";
 
 const BURST_MS = 150;
 const SILENCE_MS = LIMITS.heartbeatMs * 1.5;
-
-const cachedHall = (id: string): HallDetail | undefined => getResource(getHall, { params: { id } }, [id, "hall"]);
 
 /** Refreshes at once, then at most once a round trip however many events arrive. */
 function burstRefresher(hallId: string) {
@@ -49,18 +46,17 @@ async function readStream(hallId: string, signal: AbortSignal, onEvent: (message
   }
 }
 
-/** Keeps a hall's queries current and raises its alerts: by the stream, and by polling whenever that is silent. */
+/** Keeps a hall's queries current: by the stream, and by polling whenever that is silent. */
 export function followHall(hallId: string): () => void {
   const refreshSoon = burstRefresher(hallId);
   let stream: AbortController | null = null;
-  let live = false;
   let silence: ReturnType<typeof setTimeout> | undefined;
 
   function disconnect() {
     clearTimeout(silence);
     stream?.abort();
     stream = null;
-    live = false;
+    streamedHalls.delete(hallId);
   }
 
   function expectSignOfLife() {
@@ -70,18 +66,18 @@ export function followHall(hallId: string): () => void {
 
   // The stream also ends when access does, which the next read then shows.
   function lose() {
-    if (live) void refreshSoon("everything");
+    if (streamedHalls.has(hallId)) void refreshSoon("everything");
     disconnect();
   }
 
   function hear({ event, data }: EventSourceMessage) {
-    live = true;
+    streamedHalls.add(hallId);
     expectSignOfLife();
-    if (event === "ready") void refreshSoon("everything");
-    if (event !== "change") return;
-    const change = liveEventSchema.safeParse(JSON.parse(data)).data;
+    if (event !== "ready" && event !== "change") return;
+    // A stream that has just opened may have missed anything.
+    const change = event === "change" ? liveEventSchema.safeParse(JSON.parse(data)).data : undefined;
     void refreshSoon(change?.topic ?? "everything");
-    if (change?.alert) pushGateway.simulate({ hallId, alert: change.alert });
+    if (!change || change.alert) checkAlerts();
   }
 
   function connect() {
@@ -92,13 +88,10 @@ export function followHall(hallId: string): () => void {
     readStream(hallId, attempt.signal, hear).then(ended, ended);
   }
 
-  async function poll() {
-    if (live || !onlineManager.isOnline()) return;
-    const before = cachedHall(hallId);
+  function poll() {
+    if (streamedHalls.has(hallId) || !onlineManager.isOnline()) return;
     connect();
-    await refreshSoon("everything");
-    const after = cachedHall(hallId);
-    if (before && after) alertsBetween(before, after).forEach((alert) => pushGateway.simulate({ hallId, alert }));
+    void refreshSoon("everything");
   }
 
   const polling = setInterval(poll, LIMITS.pollingMs);

@@ -1,13 +1,10 @@
-import type { Alert, HallDetail } from "@memorial/domain";
+import type { HallAlert } from "@memorial/domain";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import { i18n } from "@/locales";
 import { notifications } from "@/platform/notifications";
 
-export interface PushEvent {
-  hallId: string;
-  alert: Alert;
-}
+export type PushEvent = HallAlert;
 
 export interface PushGateway {
   /** This device's token, or null where it can't or may not be notified. */
@@ -19,7 +16,7 @@ export interface PushGateway {
 
 const TOKEN_KEY = "push-token";
 
-/** Has no delivery service: the open hall's live updates feed it through `simulate`. */
+/** Has no delivery service: `followAlerts` feeds it through `simulate`. */
 function localGateway(): PushGateway {
   const handlers = new Set<(event: PushEvent) => void>();
   return {
@@ -38,13 +35,3 @@ function localGateway(): PushGateway {
 }
 
 export const pushGateway: PushGateway = localGateway();
-
-/** What a poll can tell of the alerts that the stream would have brought. */
-export function alertsBetween(before: HallDetail, after: HallDetail): Alert[] {
-  const raised: Record<Alert, boolean> = {
-    new_condolence: after.counts.messages > before.counts.messages,
-    video_ready: after.videoState === "ready" && before.videoState !== "ready",
-    gift_delivered: after.counts.giftsDelivered > before.counts.giftsDelivered,
-  };
-  return (Object.keys(raised) as Alert[]).filter((alert) => raised[alert]);
-}

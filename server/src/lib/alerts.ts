@@ -7,6 +7,8 @@ import { enqueue, type Queue } from "./jobs";
 export async function raiseAlert(ctx: Context, event: LiveEvent & { alert: Alert }): Promise<void> {
   await publish(ctx, event);
   await enqueue(ctx, pushQueue, [event]);
+  const { hallId, alert } = event;
+  await ctx.db.insertInto("alerts").values({ hallId, alert, createdAt: ctx.clock.now() }).execute();
 }
 
 export const pushQueue: Queue<LiveEvent> = {

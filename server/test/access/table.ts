@@ -68,6 +68,7 @@ export const ROUTES: Record<string, keyof typeof AUDIENCES> = {
   "POST /auth/sign-out": "signedIn",
   "GET /me": "signedIn",
   "PATCH /me": "signedIn",
+  "GET /me/alerts": "signedIn",
   "PUT /me/push-token": "signedIn",
   "POST /me/email/code": "signedIn",
   "POST /me/email": "signedIn",

@@ -13,6 +13,8 @@ function Listener() {
 
 const listen = () => renderScreen(<Listener />, { answers: [[savePushToken, DONE]] });
 
+const HALL = { hallId: HALL_ID, deceasedName: "홍길동", room: "1호실" };
+
 beforeEach(() => {
   jest.clearAllMocks();
   AppState.currentState = "active";
@@ -35,10 +37,10 @@ it.each([
   ["new_condolence", "새 조문 메시지가 도착했습니다.", "condolences"],
   ["video_ready", "추모 영상이 완성되었습니다.", "video"],
   ["gift_delivered", "답례품이 배송되었습니다.", "deliveries"],
-])("shows %s, and a tap opens its screen", async (alert, message, name) => {
+])("shows %s under its hall's name, and a tap opens its screen", async (alert, message, name) => {
   const app = await listen();
-  act(() => pushGateway.simulate({ hallId: HALL_ID, alert }));
-  expect(screen.getByText(message)).toBeOnTheScreen();
+  act(() => pushGateway.simulate({ ...HALL, alert }));
+  expect(screen.getByText(`故 홍길동 · 1호실 ${message}`)).toBeOnTheScreen();
   expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
   fireEvent.press(screen.getByText("보기"));
   expect(app.pathname()).toBe(`/hall/${HALL_ID}/${name}`);
@@ -47,7 +49,7 @@ it.each([
 it("posts a system notification in the background, whose tap opens the screen", async () => {
   const app = await listen();
   AppState.currentState = "background";
-  await act(async () => pushGateway.simulate({ hallId: HALL_ID, alert: "video_ready" }));
+  await act(async () => pushGateway.simulate({ ...HALL, alert: "video_ready" }));
   const [request] = Notifications.scheduleNotificationAsync.mock.lastCall;
   expect(request.content.body).toBe("추모 영상이 완성되었습니다.");
 

@@ -1,5 +1,6 @@
 import { PHOTO_LONG_SIDE, uploadMedia } from "@memorial/domain";
 import { focusManager, onlineManager } from "@tanstack/react-query";
+import { Platform } from "react-native";
 import { i18n } from "@/locales";
 import { discardCopy, isAtHand } from "@/platform/device-files";
 import { shrinkPhoto } from "@/platform/media-picker";
@@ -9,6 +10,7 @@ import { showUploadedItem } from "./media-queries";
 import { changeUploads, patchUpload, useUploadProgress, useUploadStore, type Upload } from "./upload-store";
 
 const AT_ONCE = 3;
+const FILE_GONE = Platform.OS === "web" ? "video:uploads.pickAgain" : "video:uploads.cleared";
 
 const sending = new Map<string, AbortController>();
 // One full-size photo in memory at a time.
@@ -30,7 +32,7 @@ async function fileToSend({ id, media, previewUri }: Upload, signal: AbortSignal
 async function send(entry: Upload, signal: AbortSignal) {
   const { id, hallId, kind, order, media } = entry;
   if (!isAtHand(media)) {
-    return patchUpload(id, { state: "refused", reason: i18n.t("video:uploads.pickAgain", { name: media.name }) });
+    return patchUpload(id, { state: "refused", reason: i18n.t(FILE_GONE, { name: media.name }) });
   }
   patchUpload(id, { state: "sending", reason: undefined });
   useUploadProgress.setState({ [id]: 0 });

@@ -1,11 +1,12 @@
-import type { LiveTopic, SendFailure, SendStatus } from "@memorial/domain";
-import type { Generated } from "kysely";
+import type { Alert, LiveTopic, SendFailure, SendStatus } from "@memorial/domain";
+import type { Generated, GeneratedAlways } from "kysely";
 import type { DefaultedInstant, Instant, OptionalInstant } from "./columns";
 
 export interface CoreTables {
   files: { key: string; sha256: string; bytes: number; storedAt: DefaultedInstant };
   idempotencyKeys: { keyHash: string; requestHash: string; sealedAnswer: string | null; createdAt: Instant };
   allowances: { key: string; spent: number; resetsAt: Instant };
+  alerts: { seq: GeneratedAlways<number>; hallId: string; alert: Alert; createdAt: Instant };
   outgoingMessages: {
     id: string;
     hallId: string | null;
