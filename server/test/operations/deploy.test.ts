@@ -1,7 +1,4 @@
-import { LIMITS } from "@memorial/domain";
-import { execFileSync } from "node:child_process";
 import { once } from "node:events";
-import { appendFileSync, openAsBlob, statSync, truncateSync } from "node:fs";
 import { createServer } from "node:http";
 import { request } from "node:https";
 import { Readable } from "node:stream";
@@ -9,6 +6,7 @@ import { json } from "node:stream/consumers";
 import { afterAll, expect, test } from "vitest";
 import { newDatabaseUrl } from "../support";
 import { startBuiltServer } from "../support/built-server";
+import { largestUpload } from "../support/largest-upload";
 import { scratchForThisFile } from "./scratch";
 import { freePort, startTlsFront } from "./tls-front";
 
@@ -54,17 +52,7 @@ test("events pass through nginx as they happen", async () => {
 });
 
 test("a 500 MB clip passes through nginx", { timeout: 300_000 }, async () => {
-  const clip = scratch.path("clip.mp4");
-  execFileSync("ffmpeg", ["-v", "error", "-f", "lavfi", "-i", "testsrc=d=1:s=320x240", "-pix_fmt", "yuv420p", clip]);
-  // An MP4 may end in a "free" box of any size, which players skip.
-  const padding = Buffer.from("....free");
-  padding.writeUInt32BE(LIMITS.uploadBytes - statSync(clip).size);
-  appendFileSync(clip, padding);
-  truncateSync(clip, LIMITS.uploadBytes);
-
-  const form = new FormData();
-  for (const [name, value] of Object.entries({ hallId: hall.id, kind: "video", order: "0" })) form.set(name, value);
-  form.set("file", await openAsBlob(clip), "clip.mp4");
+  const form = await largestUpload(scratch.path("clip.mp4"), hall.id);
   const answer = await throughFront("/media", form);
   expect([answer.statusCode, await json(answer)]).toEqual([201, expect.objectContaining({ kind: "video" })]);
 });
