@@ -1,5 +1,5 @@
 // Runs every suite, whatever the ones before it did, and ends with one line of totals.
-import { existsSync, mkdtempSync, readFileSync, rmSync } from "node:fs";
+import { existsSync, mkdtempSync, openSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { EXPO_ENV, run } from "./lib/project";
@@ -33,13 +33,20 @@ const countPlaywright = ({ stats }: { stats: { expected: number; unexpected: num
   failed: stats.unexpected + stats.flaky,
 });
 
-async function exportBundle(platform: string, folder: string): Promise<Tally> {
+/** Runs at the lowest priority, in the time that the suites leave idle. */
+async function exportBundles(log: string) {
+  const folder = "dist/phone";
+  const output = openSync(log, "w");
   // Hermes's compiler ships for x64 only.
   const bytecode = process.platform === "linux" && process.arch !== "x64" ? ["--no-bytecode"] : [];
-  const built = await run("expo", ["export", "-p", platform, "--output-dir", folder, ...bytecode], { env: EXPO_ENV });
+  const command = ["expo", "export", "-p", "ios", "-p", "android", "--output-dir", folder, ...bytecode];
+  const built = await run("nice", ["-n", "19", ...command], { env: EXPO_ENV, stdio: ["ignore", output, output] });
   rmSync(folder, { recursive: true, force: true });
-  return { passed: Number(built), failed: Number(!built) };
+  return built;
 }
+
+const bundlesLog = join(scratch, "bundles.log");
+const bundles = exportBundles(bundlesLog);
 
 const SUITES: Record<string, (report: string) => Promise<Tally>> = {
   "Domain and server": async (report) =>
@@ -56,8 +63,11 @@ const SUITES: Record<string, (report: string) => Promise<Tally>> = {
       report,
       countPlaywright,
     ),
-  "iOS bundle": () => exportBundle("ios", "dist/ios"),
-  "Android bundle": () => exportBundle("android", "dist/android"),
+  async "iOS and Android bundles"() {
+    const built = await bundles;
+    console.log(readFileSync(bundlesLog, "utf8"));
+    return { passed: Number(built), failed: Number(!built) };
+  },
 };
 
 const results: (Tally & { suite: string })[] = [];
