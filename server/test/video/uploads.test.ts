@@ -53,6 +53,25 @@ test.runIf(existsSync(HEIC))("an iPhone's HEIC comes out upright, also when name
   expect(await uploaded(family, hall.id, readFileSync(HEIC))).toMatchObject({ width: 1920, height: 2560 });
 });
 
+test.each([
+  [1, "left", "top"],
+  [2, "right", "top"],
+  [3, "right", "bottom"],
+  [4, "left", "bottom"],
+  [5, "left", "top"],
+  [6, "right", "top"],
+  [7, "right", "bottom"],
+  [8, "left", "bottom"],
+])("a HEIC with only the EXIF orientation %i shows its red corner at the %s %s", async (orientation, across, down) => {
+  const heic = readFileSync(packagePath("server/test/video/files/red-corner.heic"));
+  heic[heic.indexOf("1201030001000000", 0, "hex") + 8] = orientation;
+  const item = await uploaded(family, hall.id, heic);
+  expect(item.width).toBe(orientation < 5 ? 128 : 64);
+  const corner = { left: across === "left" ? 4 : item.width - 5, top: down === "top" ? 4 : item.height - 5 };
+  const pixel = sharp(await download(item.url)).extract({ ...corner, width: 1, height: 1 });
+  expectColour([...(await pixel.raw().toBuffer())], [200, 40, 40], 12);
+});
+
 test("a minute's clip is accepted, and a longer one gets the length message", async () => {
   const minute = await uploaded(family, hall.id, await clipOf(60, "-f lavfi -i sine=d=60.02"));
   expect(minute).toMatchObject({ kind: "video", durationSec: 60, url: null });
