@@ -1,5 +1,5 @@
 // AssemblyScript. The per-pixel work of the memorial video, on 8-bit planes, eight pixels at a time.
-// The caller owns all memory from `firstFreeByte` up. Widths are multiples of 8.
+// The caller owns all memory from `firstFreeByte` up. A target's width is a multiple of 8.
 
 const WEIGHT_BITS = 7;
 const WEIGHT_ONE = 1 << WEIGHT_BITS;
@@ -73,7 +73,7 @@ function filterRow(source: usize, width: i32, height: i32, position: f64, target
   store<u16>(target + width, <u16>load<u8>(target + width - 1) * 0x0101);
 }
 
-function filterColumns(target: usize, width: i32): void {
+function filterColumns(target: usize, stride: i32, width: i32, rows: i32): void {
   const bias = i16x8.splat(<i16>(WEIGHT_ONE / 2 - 128 * WEIGHT_ONE));
   const middle = i16x8.splat(128);
   for (let x = 0; x < width; x += 8) {
@@ -85,7 +85,7 @@ function filterColumns(target: usize, width: i32): void {
     const shuffle = v128.load(group, 64);
     let from = strip + ROW_MARGIN + load<i32>(group, 80);
     let to = target + x;
-    for (let row = 0; row < STRIP_ROWS; row++, from += ROW_BYTES, to += width) {
+    for (let row = 0; row < rows; row++, from += ROW_BYTES, to += stride) {
       const p0 = i16x8.mul(i8x16.swizzle(v128.load(from, 0), shuffle), w0);
       const p1 = i16x8.mul(i8x16.swizzle(v128.load(from, 1), shuffle), w1);
       const p2 = i16x8.mul(i8x16.swizzle(v128.load(from, 2), shuffle), w2);
@@ -99,13 +99,14 @@ function filterColumns(target: usize, width: i32): void {
 
 /**
  * Fills the target with the window of the source that starts at (left, top), `step` source pixels to each of its own.
- * The window lies inside the source, `step` is at most 1.5, and the target's height is a multiple of 12.
+ * The window lies inside the source, `step` is at most 1.5, and the target's rows start `stride` bytes apart.
  */
 export function resample(
   source: usize,
   sourceWidth: i32,
   sourceHeight: i32,
   target: usize,
+  stride: i32,
   width: i32,
   height: i32,
   left: f64,
@@ -114,11 +115,12 @@ export function resample(
 ): void {
   planColumns(width, left, step);
   for (let y = 0; y < height; y += STRIP_ROWS) {
-    for (let row = 0; row < STRIP_ROWS; row++) {
+    const rows = min(STRIP_ROWS, height - y);
+    for (let row = 0; row < rows; row++) {
       const position = top + (y + row + 0.5) * step - 0.5;
       filterRow(source, sourceWidth, sourceHeight, position, strip + ROW_MARGIN + row * ROW_BYTES);
     }
-    filterColumns(target + y * width, width);
+    filterColumns(target + y * stride, stride, width, rows);
   }
 }
 

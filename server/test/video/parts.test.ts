@@ -1,4 +1,5 @@
 import { musicIdSchema } from "@memorial/domain";
+import fc from "fast-check";
 import { mkdtempSync, readdirSync, readFileSync, rmSync, utimesSync } from "node:fs";
 import { writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
@@ -7,9 +8,11 @@ import { expect, onTestFinished, test } from "vitest";
 import { packagePath } from "../../src/lib/package-path";
 import { musicOf } from "../../src/video/music";
 import { PieceCache } from "../../src/video/render/cache";
-import { FRAME, PLATE } from "../../src/video/render/format";
+import { FRAME, PLATE, WHOLE_FRAME } from "../../src/video/render/format";
 import { Picture } from "../../src/video/render/kernel";
+import { motionOf } from "../../src/video/render/motion";
 import { cacheNameOf, planFilm } from "../../src/video/render/plan";
+import { layoutOf } from "../../src/video/render/plate";
 import { Scheduler, URGENCY } from "../../src/video/render/scheduler";
 import { encodeSound } from "../../src/video/render/sound";
 import { levelOf, run, samplesOf, saved } from "./support";
@@ -29,11 +32,34 @@ test("the kernel places a line to a fiftieth of a pixel", () => {
   const [plate, frame] = [new Picture(PLATE), new Picture(FRAME)];
   for (let y = 0; y < PLATE.height; y++) plate.bytes.set([60, 160, 220, 160, 60], y * PLATE.width + 998);
   for (let left = 0; left < 1; left += 0.07) {
-    frame.showWindow(plate, { left, top: 0.3, width: 2000 });
+    frame.showWindow(plate, { left, top: 0.3, step: 2000 / 1920 }, WHOLE_FRAME);
     const row = [...frame.bytes.subarray(500 * FRAME.width, 501 * FRAME.width)];
     const centre = row.reduce((sum, value, x) => sum + value * (x + 0.5), 0) / row.reduce((a, b) => a + b);
     expect(Math.abs(centre - (1000.5 - left) * 0.96)).toBeLessThan(0.02);
   }
+});
+
+test("a photo of any shape stays inside the frame, and its move inside the photo", () => {
+  const side = fc.integer({ min: 1, max: 2560 });
+  const fits = fc.property(
+    side,
+    side,
+    fc.uuid(),
+    fc.double({ min: 0, max: 1, noNaN: true }),
+    (width, height, file, time) => {
+      const { area, plate } = layoutOf({ width, height });
+      expect([area.left % 16, area.width % 16, area.top % 2, area.height % 2]).toEqual([0, 0, 0, 0]);
+      expect(
+        Math.min(area.left, area.top, PLATE.width - plate.width, PLATE.height - plate.height),
+      ).toBeGreaterThanOrEqual(0);
+      const { left, top, step } = motionOf(file, plate, area)(time);
+      const margins = [left, top, plate.width - left - step * area.width, plate.height - top - step * area.height];
+      expect(Math.min(...margins)).toBeGreaterThan(-1e-9);
+      // Heads are at the top.
+      expect(top / plate.height).toBeLessThan(area.height > 100 ? 0.02 : 0.1);
+    },
+  );
+  fc.assert(fits, { seed: 4, numRuns: 500 });
 });
 
 test("an edit encodes seconds again, not the film", () => {

@@ -6,9 +6,16 @@ export interface Size {
   height: number;
 }
 
+/** A part of the frame. */
+export interface Area extends Size {
+  left: number;
+  top: number;
+}
+
 export const FPS = 30;
 export const FRAME: Size = { width: 1920, height: 1080 };
-/** A photo is prepared once at this size; each frame is a window on it. */
+export const WHOLE_FRAME: Area = { left: 0, top: 0, ...FRAME };
+/** A photo that fills the frame is prepared once at this size; each frame is a window on it. */
 export const PLATE: Size = { width: 2080, height: 1170 };
 export const FADE_FRAMES = FILM_SECONDS.crossFade * FPS;
 export const SAMPLE_RATE = 48_000;

@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 import { packagePath } from "../../lib/package-path";
-import { bytesOf, FRAME, PLATE, type Size } from "./format";
+import { bytesOf, PLATE, type Area, type Size } from "./format";
 import type { Window } from "./motion";
 
 type Routine = (...values: number[]) => void;
@@ -19,7 +19,7 @@ interface Kernel {
 declare const WebAssembly: { instantiate(code: Uint8Array): Promise<{ instance: { exports: Kernel } }> };
 
 const PAGE_BYTES = 65_536;
-const MEMORY_BYTES = 40 * 1024 * 1024;
+const MEMORY_BYTES = 44 * 1024 * 1024;
 
 const kernel = (await WebAssembly.instantiate(readFileSync(packagePath("assets/kernel/frames.wasm")))).instance.exports;
 kernel.memory.grow(MEMORY_BYTES / PAGE_BYTES);
@@ -36,10 +36,14 @@ const alphaScratch = reserve(bytesOf(PLATE));
 
 /** A BT.709 4:2:0 picture in the kernel's memory. It is never freed, so make a few and use them again. */
 export class Picture {
-  readonly bytes: Uint8Array;
+  constructor(
+    readonly size: Size,
+    readonly bytes = reserve(bytesOf(size)),
+  ) {}
 
-  constructor(readonly size: Size) {
-    this.bytes = reserve(bytesOf(size));
+  /** A picture that is no larger, in this one's memory. */
+  reshaped(size: Size): Picture {
+    return new Picture(size, this.bytes.subarray(0, bytesOf(size)));
   }
 
   private get planes() {
@@ -61,11 +65,13 @@ export class Picture {
     kernel.fromRgba(rgbaScratch.byteOffset, width, height, this.bytes.byteOffset, alphaAt);
   }
 
-  showWindow(plate: Picture, { left, top, width }: Window): void {
+  /** Shows a window of `plate` in an area whose width is a multiple of 16, and whose other measures are even. */
+  showWindow(plate: Picture, { left, top, step }: Window, area: Area): void {
     for (const index of [0, 1, 2] as const) {
       const [from, to] = [plate.planes[index], this.planes[index]];
-      const place = [left * to.scale, top * to.scale, width / FRAME.width];
-      kernel.resample(from.at, from.width, from.height, to.at, to.width, to.height, ...place);
+      const corner = to.at + (area.top * to.width + area.left) * to.scale;
+      const target = [corner, to.width, area.width * to.scale, area.height * to.scale];
+      kernel.resample(from.at, from.width, from.height, ...target, left * to.scale, top * to.scale, step);
     }
   }
 

@@ -1,12 +1,13 @@
 import { createHash } from "node:crypto";
 import { basename } from "node:path";
-import { FRAME, PLATE } from "./format";
+import type { Size } from "./format";
 
 /** The part of the plate that a frame shows. */
 export interface Window {
   left: number;
   top: number;
-  width: number;
+  /** The plate's pixels to each of the frame's. */
+  step: number;
 }
 
 /** `zoom` runs from the whole plate (0) to the closest view (1); `x` and `y` place the window in the room left over. */
@@ -29,12 +30,17 @@ const MOVES: readonly (readonly [from: View, to: View])[] = [
  * A photo's move, from 0 to 1. It follows from the photo's content, which names its file, and not from its place, so
  * that a moved photo keeps its segment.
  */
-export function motionOf(file: string): (time: number) => Window {
+export function motionOf(file: string, plate: Size, shown: Size): (time: number) => Window {
   const seed = createHash("sha256").update(basename(file)).digest().readUInt8();
   const [from, to] = MOVES[seed % MOVES.length]!;
+  const widestStep = Math.min(plate.width / shown.width, plate.height / shown.height);
   return (time) => {
     const at = (axis: 0 | 1 | 2) => from[axis] + (to[axis] - from[axis]) * time;
-    const spare = at(0) * (PLATE.width - FRAME.width);
-    return { left: spare * at(1), top: spare * (PLATE.height / PLATE.width) * at(2), width: PLATE.width - spare };
+    const step = widestStep + (1 - widestStep) * at(0);
+    return {
+      left: (plate.width - step * shown.width) * at(1),
+      top: (plate.height - step * shown.height) * at(2),
+      step,
+    };
   };
 }

@@ -4,7 +4,7 @@ import type { ClipFacts } from "../../lib/database/tables/video";
 import { FADE_FRAMES, FPS } from "./format";
 
 /** Raise it when the same plan should give other pixels or sound, so that cached pieces are left behind. */
-const RENDERER_VERSION = 2;
+const RENDERER_VERSION = 3;
 
 /** A clip's caption leaves after this, so that mending it encodes seconds and not the whole clip again. */
 export const CLIP_CAPTION_FRAMES = 5 * FPS;
@@ -77,7 +77,7 @@ export function cacheNameOf(content: Piece | { type: "plate"; file: string }): s
 export function costOf(piece: Piece): number {
   if (piece.type !== "segment") return piece.type === "sound" ? piece.frames / 80 : 5;
   const weigh = ({ type }: Shot) => (type === "clip" ? 1.5 : type === "photo" ? 1 : 0.5);
-  return piece.frames * Math.max(weigh(piece.shot), weigh(piece.next ?? piece.shot));
+  return piece.frames * (weigh(piece.shot) + (piece.next ? weigh(piece.next) : 0));
 }
 
 function shotOf({ file, caption, clip }: FilmItem): Shot {
@@ -93,7 +93,10 @@ function segmentOf(shot: Shot, start: number, end: number, next?: Shot): Segment
 /** What lies between a shot's two cross-fades. It is the same wherever the shot stands in the film. */
 function bodyOf(shot: Shot): Segment[] {
   const end = shot.frames - FADE_FRAMES;
-  const starts = [shot.type === "opening" ? 0 : FADE_FRAMES];
+  const first = shot.type === "opening" ? 0 : FADE_FRAMES;
+  // A card stands still, so one second of it is encoded and repeated.
+  if (!("file" in shot)) return Array.from({ length: (end - first) / FPS }, () => segmentOf(shot, 0, FPS));
+  const starts = [first];
   for (let start = CLIP_CAPTION_FRAMES; start < end - FPS; start += RUN_FRAMES) starts.push(start);
   return starts.map((start, index) => segmentOf(shot, start, starts[index + 1] ?? end));
 }

@@ -1,14 +1,12 @@
-import { readFile, writeFile } from "node:fs/promises";
 import { startFfmpeg } from "../ffmpeg";
 import { CAPTION_BAND, drawCaption, drawCard, pixelsOf } from "./artwork";
 import type { PieceCache } from "./cache";
 import { clipPicture } from "./clip-picture";
 import { blameClip, RenderFault } from "./faults";
-import { FADE_FRAMES, FRAME, PLATE } from "./format";
+import { FADE_FRAMES, FRAME } from "./format";
 import { Picture } from "./kernel";
-import { motionOf } from "./motion";
-import { cacheNameOf, CLIP_CAPTION_FRAMES, type ClipShot, type Shot } from "./plan";
-import { drawPlate } from "./plate";
+import { PhotoPainter } from "./photo";
+import { CLIP_CAPTION_FRAMES, type ClipShot, type Shot } from "./plan";
 
 const CAPTION_FADE_FRAMES = FADE_FRAMES / 2;
 
@@ -21,11 +19,13 @@ function captionOpacity(shot: Shot, frame: number): number {
 /** Plays one shot at a time into its `frame`. A cross-fade takes two. */
 export class ShotPlayer {
   readonly frame = new Picture(FRAME);
-  private readonly plate = new Picture(PLATE);
+  private readonly photos: PhotoPainter;
   private readonly caption = new Picture(CAPTION_BAND);
   private readonly captionAlpha = new Picture(CAPTION_BAND);
 
-  constructor(private readonly cache: PieceCache) {}
+  constructor(cache: PieceCache) {
+    this.photos = new PhotoPainter(cache);
+  }
 
   /** Yields each time that `frame` holds the next frame. The caller may draw over it. */
   async *play(shot: Shot, start: number, frames: number): AsyncGenerator<void> {
@@ -42,10 +42,9 @@ export class ShotPlayer {
   private async *bareFrames(shot: Shot, start: number, frames: number): AsyncGenerator<Picture> {
     if (shot.type === "clip") return yield* this.clipFrames(shot, start, frames);
     if (shot.type === "photo") {
-      await this.loadPlate(shot.file);
-      const windowAt = motionOf(shot.file);
+      const draw = await this.photos.open(shot.file);
       for (let position = start; position < start + frames; position++) {
-        this.frame.showWindow(this.plate, windowAt(position / shot.frames));
+        draw(this.frame, position / shot.frames);
         yield this.frame;
       }
       return;
@@ -56,16 +55,6 @@ export class ShotPlayer {
       this.frame.bytes.set(card);
       yield this.frame;
     }
-  }
-
-  private async loadPlate(file: string): Promise<void> {
-    const name = cacheNameOf({ type: "plate", file });
-    if (await this.cache.has(name)) return this.plate.bytes.set(await readFile(this.cache.pathOf(name)));
-    const pixels = await drawPlate(await readFile(file)).catch((error: unknown) => {
-      throw new RenderFault("damaged_item", String(error), file);
-    });
-    this.plate.paint(pixels);
-    await this.cache.write(name, (path) => writeFile(path, this.plate.bytes));
   }
 
   private async *clipFrames({ file, clip }: ClipShot, start: number, frames: number): AsyncGenerator<Picture> {
