@@ -93,10 +93,7 @@ function segmentOf(shot: Shot, start: number, end: number, next?: Shot): Segment
 /** What lies between a shot's two cross-fades. It is the same wherever the shot stands in the film. */
 function bodyOf(shot: Shot): Segment[] {
   const end = shot.frames - FADE_FRAMES;
-  const first = shot.type === "opening" ? 0 : FADE_FRAMES;
-  // A card stands still, so one second of it is encoded and repeated.
-  if (!("file" in shot)) return Array.from({ length: (end - first) / FPS }, () => segmentOf(shot, 0, FPS));
-  const starts = [first];
+  const starts = [shot.type === "opening" ? 0 : FADE_FRAMES];
   for (let start = CLIP_CAPTION_FRAMES; start < end - FPS; start += RUN_FRAMES) starts.push(start);
   return starts.map((start, index) => segmentOf(shot, start, starts[index + 1] ?? end));
 }
