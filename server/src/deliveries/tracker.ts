@@ -11,6 +11,7 @@ import {
   remindRecipient,
   type DeliverySummary,
 } from "@memorial/domain";
+import { sql } from "kysely";
 import type { Context } from "../lib/context";
 import { publish } from "../lib/events";
 import { route, type HallContext } from "../lib/http";
@@ -48,10 +49,17 @@ const awaitingAddress = ({ db, hall }: HallContext) =>
 async function summarise(ctx: HallContext): Promise<DeliverySummary> {
   const { db, hall } = ctx;
   const orders = db.selectFrom("giftOrders").where("hallId", "=", hall.id);
-  const [groups, cards, waiting] = await Promise.all([
+  const [groups, cards] = await Promise.all([
+    // Orders that are alike in all that a reminder depends on.
     orders
-      .groupBy("status")
-      .select(({ fn }) => ["status", fn.countAll<number>().as("count")])
+      .select(({ fn }) => [
+        "status",
+        "reminders",
+        "remindedAt",
+        fn.max("phone").as("phone"),
+        fn.countAll<number>().as("count"),
+      ])
+      .groupBy(["status", "reminders", "remindedAt", sql`phone = ''`])
       .execute(),
     db
       .selectFrom("thankYouCards as cards")
@@ -64,14 +72,14 @@ async function summarise(ctx: HallContext): Promise<DeliverySummary> {
         fn.countAll<number>().filterWhere(awaitsResending(hall.id)).as("failedTexts"),
       ])
       .executeTakeFirstOrThrow(),
-    awaitingAddress(ctx).execute(),
   ]);
-  const countOf = (status: string) => groups.find((group) => group.status === status)?.count ?? 0;
-  const counts = orderStatusSchema.options.map((status) => [status, countOf(status)]);
+  const countWhere = (test: (group: (typeof groups)[number]) => boolean) =>
+    groups.filter(test).reduce((sum, { count }) => sum + count, 0);
+  const counts = orderStatusSchema.options.map((status) => [status, countWhere((group) => group.status === status)]);
   return {
     orders: Object.fromEntries(counts) as DeliverySummary["orders"],
     ...cards,
-    remindable: waiting.filter((order) => !reminderRefusal(order, ctx.clock.now())).length,
+    remindable: countWhere((group) => !reminderRefusal(group, ctx.clock.now())),
   };
 }
 

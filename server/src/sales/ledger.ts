@@ -1,5 +1,5 @@
 import type { OrderStatus, SaleKind } from "@memorial/domain";
-import { sql } from "kysely";
+import { sql, type RawBuilder } from "kysely";
 import type { Database } from "../lib/database";
 
 const SHARED_COLUMNS = ["id", "seq", "hallId", "price", "settlement", "createdAt"] as const;
@@ -27,26 +27,42 @@ type Ledger = ReturnType<typeof ledger>;
 
 export const salesRows = (sales: Ledger) => sales.selectAll("sales").select("halls.deceasedName");
 
-/** The same sales added up, a few rows a batch, as `sales`. */
-export function tallies(db: Database) {
-  const gifts = db
-    .selectFrom("giftTallies")
-    .where("count", ">", 0)
-    .select(["hallId", "createdAt", "settlement", "count", "sum"])
-    .select([sql<SaleKind>`'gifts'::text`.as("kind"), sql<OrderStatus | null>`status`.as("status")]);
-  const addOns = db
-    .selectFrom("addOnSales")
-    .select(["hallId", "createdAt", "settlement", sql<number>`1`.as("count"), sql<number>`price::bigint`.as("sum")])
-    .select(["kind", sql<null>`null`.as("status")]);
-  return db.selectFrom(gifts.unionAll(addOns).as("sales"));
+/**
+ * The sales that meet a condition on `sales`, in sums that differ in whatever the billing rule looks at, so that the
+ * rule itself stays in the domain.
+ */
+export async function salesGroups(db: Database, condition: RawBuilder<boolean>) {
+  const [gifts, addOns] = await Promise.all([
+    db
+      .selectFrom("giftTallies as sales")
+      .where(condition)
+      .where("count", ">", 0)
+      .select([
+        "hallId",
+        "status",
+        "settlement",
+        sql<number>`sum(count)`.as("count"),
+        sql<number>`sum(sum::float8)`.as("sum"),
+      ])
+      .groupBy(["hallId", "status", "settlement"])
+      .execute(),
+    db
+      .selectFrom("addOnSales as sales")
+      .where(condition)
+      .select(["hallId", "kind", "settlement", "price as sum"])
+      .execute(),
+  ]);
+  return [
+    ...gifts.map((group) => Object.assign(group, { kind: "gifts" as const })),
+    ...addOns.map((sale) => Object.assign(sale, { count: 1 })),
+  ];
 }
 
-/** Sums that differ in whatever the billing rule looks at, so that the rule itself stays in the domain. */
-export function salesGroups(sales: ReturnType<typeof tallies>) {
-  const columns = ["hallId", "kind", "status", "settlement"] as const;
-  return sales
-    .select(columns)
-    .select([sql<number>`sum(count)::int`.as("count"), sql<number>`sum(sum)::bigint`.as("sum")])
-    .groupBy(columns)
-    .execute();
-}
+/** The halls that have any such sale, as `selling`. */
+export const sellingHalls = (db: Database, condition: RawBuilder<boolean>) =>
+  db
+    .selectFrom("giftTallies as sales")
+    .where(condition)
+    .select("hallId")
+    .union(db.selectFrom("addOnSales as sales").where(condition).select("hallId"))
+    .as("selling");

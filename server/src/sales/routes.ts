@@ -21,7 +21,7 @@ import { sql } from "kysely";
 import { lockOrder, withdraw } from "../deliveries";
 import { publish } from "../lib/events";
 import { route, type HandlerContext, type UserContext } from "../lib/http";
-import { ledger, salesGroups, salesRows, tallies } from "./ledger";
+import { ledger, salesGroups, salesRows, sellingHalls } from "./ledger";
 
 type Period = ReturnType<typeof salesPeriod>;
 
@@ -33,11 +33,10 @@ const ownHallIds = ({ db, actor }: UserContext) =>
 
 /** The sums and the halls are read side by side, and joined here: joining every tally takes twice as long. */
 async function ownGroups(ctx: UserContext, period: Period) {
-  const sales = tallies(ctx.db).where(isWithin(period));
   const [groups, halls] = await Promise.all([
-    salesGroups(sales),
+    salesGroups(ctx.db, isWithin(period)),
     ctx.db
-      .selectFrom(sales.select("hallId").distinct().as("selling"))
+      .selectFrom(sellingHalls(ctx.db, isWithin(period)))
       .innerJoin("halls", "halls.id", "selling.hallId")
       .where("halls.id", "in", ownHallIds(ctx))
       .select(["halls.id", "deceasedName", "room"])
@@ -97,7 +96,7 @@ export const salesRoutes = [
   route(settleAddOn, "sales.settle", (ctx) => settle(ctx, "addOnSales")),
 
   route(getHallCharges, "hall.read", async ({ db, hall }) =>
-    addUpCharges(await salesGroups(tallies(db).where("sales.hallId", "=", hall.id))),
+    addUpCharges(await salesGroups(db, sql`sales.hall_id = ${hall.id}`)),
   ),
 
   route(getAddOnPrices, "admin", async ({ db }) => {
