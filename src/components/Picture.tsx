@@ -1,6 +1,7 @@
 import { Image, type ImageContentFit } from "expo-image";
 import { useState } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { useOnline } from "@/services/connection";
 import { absoluteUrl } from "@/services/server-address";
 import { color, radius } from "@/theme/tokens";
 import { Icon, type IconName } from "./Icon";
@@ -17,18 +18,23 @@ interface PictureProps {
   style?: StyleProp<ViewStyle>;
 }
 
+// A stored file never changes, though its link is signed anew every few hours.
+const STORED_FILE = /\/files\/[^?]+/;
+
 export function Picture({ uri, label, fit = "cover", placeholder = "image-outline", style }: PictureProps) {
-  const [failedUri, setFailedUri] = useState<string>();
+  // What failed with no network gets another try with one.
+  const attempt = `${useOnline()} ${uri}`;
+  const [failed, setFailed] = useState<string>();
   return (
     <View style={[styles.frame, style]}>
-      {uri && uri !== failedUri ? (
+      {uri && attempt !== failed ? (
         <Image
-          source={{ uri: absoluteUrl(uri) }}
+          source={{ uri: absoluteUrl(uri), cacheKey: STORED_FILE.exec(uri)?.[0] }}
           accessibilityLabel={label}
           accessible={label !== ""}
           contentFit={fit}
           recyclingKey={uri}
-          onError={() => setFailedUri(uri)}
+          onError={() => setFailed(attempt)}
           style={StyleSheet.absoluteFill}
         />
       ) : (

@@ -67,6 +67,8 @@ export function TextField(props: TextFieldProps) {
           aria-label={label}
           {...{ "aria-invalid": !!error, "aria-describedby": error || hint ? noteId : undefined }}
           readOnly={disabled}
+          // On iOS only a field that can't scroll itself scrolls the page, to keep its caret above the keyboard.
+          scrollEnabled={!input.multiline || StyleSheet.flatten(input.style)?.maxHeight !== undefined}
           {...KEYPADS[keypad]}
           {...input}
           onFocus={(event) => {

@@ -4,14 +4,12 @@ import { useMemo } from "react";
 import { refresh, untilRead } from "./cache";
 import { callRoute, type AnyRequest } from "./call";
 import { toCallError } from "./call-error";
-import { reportError } from "./crash-reports";
 import { dismissEdit, putEdit, useEditStore, type Edit } from "./edit-store";
 
 export type EditOf<E extends Endpoint> = Edit<RequestOf<E>, ResponseOf<E>>;
 
 const FIRST_RETRY_MS = 1000;
 
-const answerListeners = new Set<(edit: Edit) => void>();
 let sending = false;
 let failures = 0;
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -47,15 +45,7 @@ function deliver({ id, route, request, madeAt, withAge }: Edit) {
 }
 
 async function settle(edit: Edit, answer: unknown) {
-  const saved: Edit = { ...edit, state: "saved", answer };
-  for (const listener of answerListeners) {
-    try {
-      listener(saved);
-    } catch (error) {
-      reportError(error);
-    }
-  }
-  await putEdit(saved);
+  await putEdit({ ...edit, state: "saved", answer });
   void refresh(edit.scope)
     .then(() => untilRead(edit.scope))
     .then(() => dismissEdit(edit.id));
@@ -103,14 +93,3 @@ export function useEdits<E extends Endpoint>(endpoint: E, hallId: string): EditO
 /** How many edits the server has not taken. Signing out discards them. */
 export const useUnsavedEditCount = (): number =>
   useEditStore(({ edits }) => edits.filter((edit) => edit.state !== "saved").length);
-
-type AnswerHandler<E extends Endpoint> = (answer: ResponseOf<E>, edit: EditOf<E>) => void;
-
-/** Hears the server's answer to each queued edit, whichever screen is open. Returns a function that stops it. */
-export function onEditSaved<E extends Endpoint>(endpoint: E, handler: AnswerHandler<E>): () => void {
-  const listener = (edit: Edit) => {
-    if (isFor(endpoint, edit)) handler(edit.answer as ResponseOf<E>, edit as EditOf<E>);
-  };
-  answerListeners.add(listener);
-  return () => void answerListeners.delete(listener);
-}

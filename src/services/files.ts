@@ -81,7 +81,8 @@ export async function upload<E extends Endpoint>(endpoint: E, options: Upload): 
   const answer = await untilStalled(
     (controls) => sendFile({ url, headers, fields, file: options.file, ...controls }),
     options,
-    LIMITS.requestTimeoutMs,
+    // iOS first copies the whole request to disk, up to 500 MB of it.
+    options.file.mimeType?.startsWith("video/") ? SERVER_WORK_MS : LIMITS.requestTimeoutMs,
   );
   if (answer.status >= 300) throw refusalOf(answer.status, bodyOf(answer), headers);
   return bodyOf(answer) as ResponseOf<E>;

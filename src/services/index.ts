@@ -5,7 +5,7 @@ export { call } from "./call";
 export { CallError, mishap, toCallError } from "./call-error";
 export { isOnline, useOnline } from "./connection";
 export { reportError } from "./crash-reports";
-export { onEditSaved, queueEdit, useEdits, useUnsavedEditCount, type EditOf } from "./edit-queue";
+export { queueEdit, useEdits, useUnsavedEditCount, type EditOf } from "./edit-queue";
 export { dismissEdit } from "./edit-store";
 export { everyPage } from "./every-page";
 export { addressOf, downloadAndShare, upload } from "./files";

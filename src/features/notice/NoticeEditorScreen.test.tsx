@@ -1,5 +1,8 @@
 import { getNotice, listAccountChanges, publishNotice, updateNotice, withChanges, type Notice } from "@memorial/domain";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, cleanupAsync, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { i18n } from "@/locales";
+import { queryClient } from "@/services";
+import { unloadEdits } from "@/services/edit-store";
 import { aHall, anInstallation, HALL_ID, renderScreen, setOnline } from "@/test";
 import { AccountHistoryScreen } from "./accounts/AccountHistoryScreen";
 import { NoticeEditorScreen } from "./NoticeEditorScreen";
@@ -69,6 +72,30 @@ test("a draft saves at a pause, and never cuts or saves a message that is too lo
   fireEvent.changeText(message, "고맙습니다");
   await pause();
   expect(sent()).toEqual([{ message: "고맙습니다" }]);
+});
+
+test.each([
+  ["comes back unsaved", "", "쓰다 만 글"],
+  ["gives way to a later edit", "동생이 쓴 글", "동생이 쓴 글"],
+])("what was being typed when the app was killed %s", async (_outcome, since, shown) => {
+  const published = { state: "published", publicUrl: "http://localhost/n/slug" } as const;
+  fireEvent.changeText((await openEditor(published)).message, "쓰다 만 글");
+  await pause();
+  const key = ["kept", `typing:${HALL_ID}`];
+  const onDevice = queryClient.getQueryData(key);
+  await cleanupAsync();
+  await unloadEdits({ erase: false });
+  queryClient.clear();
+  queryClient.setQueryData(key, onDevice);
+
+  const { message, sent } = await openEditor({ ...published, message: since });
+  fireEvent(message, "blur");
+  await pause();
+  expect(message).toHaveDisplayValue(shown);
+  expect(sent()).toEqual([]);
+  if (since) return;
+  await press(i18n.t("notice:saveLive"));
+  expect(sent()).toEqual([{ message: shown }]);
 });
 
 test("a published field waits until it is left", async () => {

@@ -1,8 +1,9 @@
 import { createVideo, getVideoPrice, listMedia, listMusic, listVideos, retryVideo, wholeList } from "@memorial/domain";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { requestMediaLibraryPermissionsAsync } from "expo-image-picker";
 import { Linking } from "react-native";
 import { sendFile } from "@/platform/file-transfer";
+import { refresh } from "@/services";
 import { renderScreen, sizeOf, willPick } from "@/test";
 import { VideoMakerScreen } from ".";
 
@@ -51,9 +52,13 @@ test("a long clip is refused, the photo is resized, and Create waits for its upl
 
   const stored = { ...photo, hallId: app.hall.id };
   app.answer(listMedia, wholeList([stored]));
+  app.answer(getVideoPrice, { price: 150_000, charged: false });
+  await act(() => refresh());
   finishUpload({ status: 201, text: JSON.stringify(stored) });
   await waitFor(() =>
-    expect(app.requestsTo(createVideo)).toMatchObject([{ body: { itemIds: ["p1"], musicId: "quiet-morning" } }]),
+    expect(app.requestsTo(createVideo)).toMatchObject([
+      { body: { itemIds: ["p1"], musicId: "quiet-morning", expectedPrice: 100_000 } },
+    ]),
   );
 });
 

@@ -1,6 +1,13 @@
-import { createVideo, listVideos, type MediaItem, type MemorialVideo, type MusicId } from "@memorial/domain";
-import { useEffect, useEffectEvent, useState } from "react";
-import { isOnline, refresh, useAction, useResource } from "@/services";
+import {
+  createVideo,
+  getVideoPrice,
+  listVideos,
+  type MediaItem,
+  type MemorialVideo,
+  type MusicId,
+} from "@memorial/domain";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { getResource, isOnline, refresh, useAction, useResource } from "@/services";
 
 // Enough to reach the last finished film behind a few failed tries.
 const RECENT = 10;
@@ -25,9 +32,21 @@ interface Plan {
 
 /** Create can be tapped straight after picking: it waits for the uploads, then queues the render. */
 export function useCreation({ hallId, items, musicId, settled }: Plan) {
-  const action = useAction(createVideo, { scope: false, onSuccess: () => refresh([hallId, "video"]) });
+  const scope = [hallId, "video"] as const;
+  const readAgain = () => refresh(scope);
+  const action = useAction(createVideo, { scope: false, onSuccess: readAgain, onError: readAgain });
   const [waiting, setWaiting] = useState(false);
-  const create = () => action.run({ body: { hallId, itemIds: items.map((item) => item.id), musicId } });
+  // The price that was on screen at the tap, whatever it has become by the end of the uploads.
+  const agreedPrice = useRef(0);
+  const create = () =>
+    action.run({
+      body: { hallId, itemIds: items.map((item) => item.id), musicId, expectedPrice: agreedPrice.current },
+    });
+
+  function start() {
+    agreedPrice.current = getResource(getVideoPrice, { params: { id: hallId } }, scope)?.price ?? 0;
+    return isOnline() ? setWaiting(true) : create();
+  }
 
   const stopWaiting = useEffectEvent(() => {
     setWaiting(false);
@@ -40,7 +59,7 @@ export function useCreation({ hallId, items, musicId, settled }: Plan) {
   return {
     action,
     waiting,
-    start: () => (isOnline() ? setWaiting(true) : create()),
+    start,
     cancel: () => setWaiting(false),
   };
 }
