@@ -4,12 +4,14 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync, utimesSync } from "node
 import { writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { setImmediate } from "node:timers/promises";
 import { expect, onTestFinished, test } from "vitest";
 import { packagePath } from "../../src/lib/package-path";
 import { musicOf } from "../../src/video/music";
 import { PieceCache } from "../../src/video/render/cache";
 import { FRAME, PLATE, WHOLE_FRAME } from "../../src/video/render/format";
 import { Picture } from "../../src/video/render/kernel";
+import { megabytesOf, RENDER_MEGABYTES } from "../../src/video/render/memory";
 import { motionOf } from "../../src/video/render/motion";
 import { cacheNameOf, planFilm } from "../../src/video/render/plan";
 import { layoutOf } from "../../src/video/render/plate";
@@ -84,6 +86,34 @@ test("another hall's small film doesn't wait for a large one, and a shared piece
   const [large, small] = await Promise.all([order("large", "abcdefghijklmnopqrstuvwxy"), order("small", "z")]);
   expect(small).toBeLessThan(large / 2);
   expect(new Set(done).size).toBe(done.length);
+});
+
+test("fewer pieces of 4K run at once, and another hall's 8K clip still gets its turn", async () => {
+  const clips = (names, width, seconds) =>
+    photos(names).map((item) => ({
+      ...item,
+      clip: { seconds, width, height: (width * 9) / 16, transfer: "smpte2084" },
+    }));
+  const [running, sightings] = [new Set(), []];
+  async function make(piece) {
+    running.add(piece);
+    sightings.push([...running].map(megabytesOf));
+    await setImmediate();
+    running.delete(piece);
+  }
+  const scheduler = new Scheduler({ slots: 4, has: async () => false, make });
+  const order = (hallId, items) =>
+    scheduler
+      .provide(segmentsOf(items), { hallId, urgency: URGENCY.awaited, signal: new AbortController().signal })
+      .then(() => sightings.length);
+  const [large, small] = await Promise.all([
+    order("large", clips("abcdef", 3840, 60)),
+    order("small", clips("z", 7680, 4)),
+  ]);
+  expect(small).toBeLessThan(large / 2);
+  const shared = sightings.filter((sizes) => sizes.length > 1).map((sizes) => sizes.reduce((a, b) => a + b));
+  expect(Math.max(...shared)).toBeGreaterThan(RENDER_MEGABYTES * 0.7);
+  expect(Math.max(...shared)).toBeLessThanOrEqual(RENDER_MEGABYTES);
 });
 
 test("the cache drops what was used longest ago, but nothing that is needed", async () => {

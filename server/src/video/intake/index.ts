@@ -13,6 +13,8 @@ import type { Upload } from "./receive";
 
 const THUMBNAIL_SIDE = 640;
 const clipsAtOnce = pLimit(2);
+// Decoding 4K takes hundreds of megabytes, beside what the renderer holds.
+const stillsAtOnce = pLimit(1);
 
 /** An upload that has been judged and stored. */
 export interface StoredMedia {
@@ -43,7 +45,8 @@ async function takeClip(ctx: Context, { path, name, sha256 }: Upload): Promise<S
     const { facts: clip, takenAt } = await inspectClip(path, name);
     const { width, height } = clip;
     const even = (length: number) => 2 * Math.ceil((length * THUMBNAIL_SIDE) / Math.max(width, height) / 2);
-    await ffmpeg([...clipStill(path, clip, { width: even(width), height: even(height) }), "-update", "1", still]);
+    const size = { width: even(width), height: even(height) };
+    await stillsAtOnce(() => ffmpeg([...clipStill(path, clip, size), "-update", "1", still]));
     const thumbnail = await thumbnailOf(still).catch(() => Promise.reject(damagedFile(name)));
     const thumbnailKey = await storeBytes(ctx, thumbnail, "jpg");
     const sourceKey = await storeFile(ctx, path, "clip", sha256);

@@ -23,27 +23,33 @@ function fittedSize({ width, height }: Size): Size {
   return { width: even(width), height: even(height) };
 }
 
+const isHdr = ({ transfer }: ClipFacts) => HDR_TRANSFERS.includes(transfer);
+const needsConversion = (clip: ClipFacts) => isHdr(clip) || WIDE_PRIMARIES.includes(clip.primaries);
+
+/** About what a clip's decoder and filters hold: some ten frames, of 10 bits in HDR, and three more as floats. */
+export const decodingMegabytes = (clip: ClipFacts): number =>
+  ((clip.width * clip.height) / 1e6) * (isHdr(clip) ? 27 : 16) + (needsConversion(clip) ? 65 : 0);
+
 /** Scales to `size` and converts to 8-bit BT.709. Scaling comes first, since tone-mapping is dear. */
-function toStandardColours({ matrix, primaries, transfer }: ClipFacts, { width, height }: Size): string {
+function toStandardColours(clip: ClipFacts, { width, height }: Size): string {
+  const { matrix, primaries, transfer } = clip;
   const scale = `scale=${width}:${height}:in_color_matrix=${matrix}:out_range=tv`;
-  const isHdr = HDR_TRANSFERS.includes(transfer);
-  const isWide = WIDE_PRIMARIES.includes(primaries);
-  if (!isHdr && !isWide) return `${scale}:out_color_matrix=bt709`;
+  if (!needsConversion(clip)) return `${scale}:out_color_matrix=bt709`;
   const tags = [
     `colorspace=${{ bt2020: "bt2020nc", bt601: "smpte170m" }[matrix] ?? "bt709"}`,
-    `color_primaries=${isWide ? primaries : "bt2020"}`,
-    `color_trc=${isHdr ? transfer : "bt709"}`,
+    `color_primaries=${WIDE_PRIMARIES.includes(primaries) ? primaries : "bt2020"}`,
+    `color_trc=${isHdr(clip) ? transfer : "bt709"}`,
   ];
   return [
     `${scale}:out_color_matrix=${matrix},setparams=${tags.join(":")}`,
-    "zscale=t=linear:npl=203,format=gbrpf32le,zscale=p=bt709",
-    ...(isHdr ? [TONE_MAP] : []),
+    "zscale=t=linear:npl=203:p=bt709,format=gbrpf32le",
+    ...(isHdr(clip) ? [TONE_MAP] : []),
     "zscale=t=bt709:m=bt709:r=tv",
   ].join(",");
 }
 
 /** The ffmpeg input and filters that give exactly `frames` frames of a clip, from frame `start`, as the film shows it. */
-export function clipPicture(file: string, clip: ClipFacts, start: number, frames: number): string[] {
+export function clipPicture(file: string, clip: ClipFacts, start: number, frames: number, threads = 1): string[] {
   // Past the clip's end there is nothing to seek to: enter before it, and hold its last frame.
   const entry = Math.max(
     0,
@@ -64,7 +70,8 @@ export function clipPicture(file: string, clip: ClipFacts, start: number, frames
   ];
   const graph = `[0:${clip.stream}]${steps.join(",")}[picture]`;
   return [
-    ...["-threads", "1", "-filter_complex_threads", "1", ...seek, ...uploadedInput(file)],
+    // Each further thread of the decoder would hold more frames.
+    ...["-threads", "1", "-filter_complex_threads", `${threads}`, ...seek, ...uploadedInput(file)],
     ...["-filter_complex", graph, "-map", "[picture]", "-frames:v", `${frames}`],
   ];
 }
@@ -74,5 +81,5 @@ export function clipStill(file: string, clip: ClipFacts, size: Size): string[] {
   // The very first frame is often dark or still out of focus.
   const later = `select='gte(t,${Math.min(STILL_SECONDS, clip.seconds / 4)})+eq(n,0)',trim=end_frame=2,reverse`;
   const steps = `${later},${toStandardColours(clip, size)},${PLAIN_FRAMES},scale,format=rgb24,sidedata=delete`;
-  return [...uploadedInput(file), "-map", `0:${clip.stream}`, "-vf", steps, "-frames:v", "1"];
+  return ["-threads", "1", ...uploadedInput(file), "-map", `0:${clip.stream}`, "-vf", steps, "-frames:v", "1"];
 }

@@ -1,3 +1,4 @@
+import { megabytesOf, RENDER_MEGABYTES } from "./memory";
 import { cacheNameOf, costOf, type Piece } from "./plan";
 
 /** Someone waits for it; someone probably will; it is nice to have. */
@@ -27,11 +28,11 @@ export interface Workshop {
 
 const totalCost = (pieces: Map<string, Piece>) => [...pieces.values()].reduce((sum, piece) => sum + costOf(piece), 0);
 
-/** Shares the cores among halls, piece by piece. A piece that several orders need is made once. */
+/** Shares the cores and the memory among halls, piece by piece. A piece that several orders need is made once. */
 export class Scheduler {
   private readonly orders = new Set<Order>();
-  /** The hall for which each running piece was started. */
-  private readonly running = new Map<string, string>();
+  /** Each running piece, with the hall for which it was started. */
+  private readonly running = new Map<string, { hallId: string; megabytes: number }>();
 
   constructor(private readonly workshop: Workshop) {}
 
@@ -67,7 +68,8 @@ export class Scheduler {
 
   private fillSlots(): void {
     while (this.running.size < this.workshop.slots) {
-      const load = (order: Order) => [...this.running.values()].filter((hallId) => hallId === order.hallId).length;
+      const running = [...this.running.values()];
+      const load = (order: Order) => running.filter(({ hallId }) => hallId === order.hallId).length;
       // With equal shares the smaller order goes first, so that it also gets its turn when slots are fewer than halls.
       const inTurn = [...this.orders].sort(
         (a, b) => a.urgency - b.urgency || load(a) - load(b) || a.missing.size - b.missing.size,
@@ -75,12 +77,15 @@ export class Scheduler {
       const waiting = inTurn.flatMap((order) =>
         [...order.missing].filter(([name]) => !this.running.has(name)).map(([name, piece]) => ({ order, name, piece })),
       );
-      const [next] = waiting;
+      const room = running.reduce((left, { megabytes }) => left - megabytes, RENDER_MEGABYTES);
+      const fits = (piece: Piece) => running.length === 0 || megabytesOf(piece) <= room;
+      // Only the first order in turn may skip a piece that doesn't fit, or the others could keep it out for good.
+      const next = waiting.find(({ order, piece }) => order === waiting[0]?.order && fits(piece));
       if (!next) return;
       const rivals = new Set(
         waiting.filter(({ order }) => order.urgency === next.order.urgency).map(({ name }) => name),
       );
-      this.running.set(next.name, next.order.hallId);
+      this.running.set(next.name, { hallId: next.order.hallId, megabytes: megabytesOf(next.piece) });
       void this.run(
         next.name,
         next.piece,

@@ -7,8 +7,13 @@ import type { ClipShot, Segment } from "./plan";
 import { ShotPlayer } from "./shots";
 
 /** A run of a clip with nothing drawn on it goes from decoder to encoder in one process. */
-async function encodePlainRun({ file, clip }: ClipShot, { start, frames }: Segment, encoder: string[]) {
-  const args = ["-progress", "pipe:1", ...clipPicture(file, clip, start, frames), ...encoder];
+async function encodePlainRun(
+  { file, clip }: ClipShot,
+  { start, frames }: Segment,
+  threads: number,
+  encoder: string[],
+) {
+  const args = ["-progress", "pipe:1", ...clipPicture(file, clip, start, frames, threads), ...encoder];
   const { output } = await ffmpeg(args).catch(blameClip(file));
   if (!output.includes(`frame=${frames}\n`)) throw new RenderFault("damaged_item", "Frames are missing", file);
 }
@@ -26,7 +31,7 @@ export class SegmentEncoder {
   async encode(segment: Segment, output: string, threads: number): Promise<void> {
     const { shot, next } = segment;
     const encoding = [...ENCODER, "-threads", `${threads}`, output];
-    if (shot.type === "clip" && !shot.caption && !next) return encodePlainRun(shot, segment, encoding);
+    if (shot.type === "clip" && !shot.caption && !next) return encodePlainRun(shot, segment, threads, encoding);
 
     const input = [...RAW_FRAMES, "-i", "pipe:0", "-filter_threads", "1", "-vf", PLAIN_FRAMES];
     const { process: encoder, finished } = startFfmpeg([...input, ...encoding]);

@@ -5,6 +5,7 @@ import type { Context } from "../../lib/context";
 import { scratchPath, storeFile } from "../../lib/storage";
 import { PieceCache } from "./cache";
 import { joinPieces } from "./join";
+import { megabytesOf, RENDER_MEGABYTES } from "./memory";
 import { cacheNameOf, costOf, type Cut, type Piece } from "./plan";
 import { Scheduler, type Wish } from "./scheduler";
 import { Workers } from "./workers";
@@ -25,9 +26,12 @@ export class Studio {
   constructor(folder: string, closing: AbortSignal) {
     const cores = availableParallelism();
     const slots = Math.min(cores, MOST_SLOTS);
-    // A cross-fade is too short to gain from threads, and each costs memory.
-    const threadsFor = (piece: Piece, idleSlots: number) =>
-      Math.min(MOST_THREADS, Math.ceil(cores / slots) + (piece.type === "segment" && !piece.next ? idleSlots : 0));
+    function threadsFor(piece: Piece, idleSlots: number) {
+      const sideBySide = Math.min(slots, Math.floor(RENDER_MEGABYTES / megabytesOf(piece)) || 1);
+      // A cross-fade is too short to gain from idle slots, and each thread costs memory.
+      const borrowed = piece.type === "segment" && !piece.next ? idleSlots : 0;
+      return Math.min(MOST_THREADS, Math.ceil(cores / sideBySide) + borrowed);
+    }
     const workers = new Workers(folder);
     closing.addEventListener("abort", () => workers.stop());
     this.cache = new PieceCache(folder);
