@@ -3,7 +3,7 @@ import { CAPTION_BAND, drawCaption, drawCard, pixelsOf } from "./artwork";
 import type { PieceCache } from "./cache";
 import { clipPicture } from "./clip-picture";
 import { blameClip, RenderFault } from "./faults";
-import { FADE_FRAMES, FRAME } from "./format";
+import { FADE_FRAMES, FRAME, RAW_FRAMES } from "./format";
 import { Picture } from "./kernel";
 import { PhotoPainter } from "./photo";
 import { CLIP_CAPTION_FRAMES, type ClipShot, type Shot } from "./plan";
@@ -58,7 +58,8 @@ export class ShotPlayer {
   }
 
   private async *clipFrames({ file, clip }: ClipShot, start: number, frames: number): AsyncGenerator<Picture> {
-    const decoder = startFfmpeg([...clipPicture(file, clip, start, frames), "-f", "rawvideo", "pipe:1"]);
+    // From version 7 the filters forget the rate, and ffmpeg would drop frames to reach its default.
+    const decoder = startFfmpeg([...clipPicture(file, clip, start, frames), ...RAW_FRAMES, "pipe:1"]);
     const { bytes } = this.frame;
     let [filled, missing] = [0, frames];
     try {
