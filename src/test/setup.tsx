@@ -37,7 +37,10 @@ jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: jest.fn((uri) => require("./photo-library").manipulate(uri)) },
 }));
 jest.mock("@/platform/modal-turn", () => ({ holdModals: jest.fn(), useModalTurn: () => true }));
-jest.mock("expo-localization", () => ({ getLocales: () => [{ languageTag: "ko-KR" }] }));
+jest.mock("expo-localization", () => {
+  const getLocales = () => [{ languageTag: "ko-KR" }];
+  return { getLocales, useLocales: getLocales };
+});
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
 jest.mock("expo/fetch", () => ({ fetch: jest.fn(() => new Promise(() => undefined)) }));
 
