@@ -51,6 +51,16 @@ export const frameTooLarge = (name?: string) =>
     aboutFile(name, { ko: "동영상은 8K 해상도까지만 넣을 수 있습니다.", en: "Videos can be up to 8K in resolution." }),
   );
 
+export const hdrUnsupported = (name?: string) =>
+  new Refusal(
+    415,
+    "hdr_unsupported",
+    aboutFile(name, {
+      ko: "이 서버에서는 HDR 동영상을 넣을 수 없습니다. 장례식장 직원에게 알려 주세요. (ffmpeg에 zscale 필터가 없습니다.)",
+      en: "This server can't take HDR videos, since its ffmpeg has no zscale filter. Please tell the funeral home's staff.",
+    }),
+  );
+
 export const notMedia = (name?: string) =>
   new Refusal(
     415,

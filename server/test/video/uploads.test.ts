@@ -1,11 +1,12 @@
-import { existsSync, readdirSync, readFileSync } from "node:fs";
+import { existsSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
+import { dirname, join } from "node:path";
 import { crc32 } from "node:zlib";
 import sharp from "sharp";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { packagePath } from "../../src/lib/package-path";
 import { scratchFolder } from "../../src/lib/storage";
 import { serverForThisFile } from "../support";
-import { create, download, expectColour, flat, H264, made, upload, uploaded } from "./support";
+import { create, download, expectColour, flat, H264, made, saved, upload, uploaded } from "./support";
 
 // No worker: these tests judge what comes in, and render nothing.
 const server = await serverForThisFile({ worker: false });
@@ -93,6 +94,16 @@ test("damaged files and files that are not media are refused by name, and leave 
     expect((await refusalOf(bytes)).slice(0, 2)).toEqual([415, "not_media"]);
   }
   expect(readdirSync(scratchFolder(server.services.settings))).toEqual([]);
+});
+
+test("an ffmpeg without zscale is named as the cause, not the HDR clip", async () => {
+  const hdr = await clipOf(1, "-vf setparams=color_trc=arib-std-b67:color_primaries=bt2020:colorspace=bt2020nc");
+  const folder = dirname(await saved(""));
+  const withoutZscale = `#!/bin/bash\nPATH="\${PATH#*:}" exec ffmpeg "\${@//zscale/absent}"`;
+  writeFileSync(join(folder, "ffmpeg"), withoutZscale, { mode: 0o755 });
+  vi.stubEnv("PATH", `${folder}:${process.env.PATH}`);
+  onTestFinished(() => void vi.unstubAllEnvs());
+  expect(await refusalOf(hdr)).toEqual([415, "hdr_unsupported", expect.stringContaining("zscale")]);
 });
 
 test("a picture above 256 megapixels is refused from its header", async () => {

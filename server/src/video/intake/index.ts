@@ -1,4 +1,4 @@
-import { damagedFile, notMedia } from "@memorial/domain";
+import { damagedFile, hdrUnsupported, notMedia } from "@memorial/domain";
 import { rm } from "node:fs/promises";
 import pLimit from "p-limit";
 import sharp from "sharp";
@@ -52,7 +52,8 @@ async function takeClip(ctx: Context, { path, name, sha256 }: Upload): Promise<S
     const sourceKey = await storeFile(ctx, path, "clip", sha256);
     return { storageKey: null, sourceKey, thumbnailKey, width, height, takenAt, clip };
   } catch (error) {
-    throw error instanceof ToolError && !ranOutOfSpace(error) ? damagedFile(name) : error;
+    if (!(error instanceof ToolError) || ranOutOfSpace(error)) throw error;
+    throw error.message.includes("No such filter") ? hdrUnsupported(name) : damagedFile(name);
   } finally {
     await rm(still, { force: true });
   }
