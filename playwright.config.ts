@@ -16,6 +16,7 @@ export default defineConfig({
     ...PHONE,
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGS },
+    // Under a POSIX locale Chromium drops a Korean file name from a download.
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGS, env: { ...process.env, LC_ALL: "C.UTF-8" } },
   },
 });

@@ -42,7 +42,7 @@ test("Acceptance 4: Video rendering", async ({ funeral, openApp }) => {
   await expect(page.getByText("부고에 실림")).toBeVisible();
   const saved = page.waitForEvent("download");
   await button(page, "저장하거나 공유하기").click();
-  expect((await saved).suggestedFilename()).toMatch(/\.mp4$|^download/);
+  expect((await saved).suggestedFilename()).toMatch(/^故 .+ 님 추모 영상\.mp4$/);
 
   const items = await itemsOf(funeral);
   expect(items.map((item) => item.fileName)).toEqual(files.map((file) => file.split("/").pop()));
