@@ -16,6 +16,14 @@ const [RED, BLUE, SKIN, DARK] = [
 // When each item starts to fade in.
 const AT = { turned: 4, white: 8, flashing: 12, upright: 19, hdr: 21 };
 
+/** Writes the track's display matrix by hand, since no ffmpeg option for it works in both version 5 and 7. */
+function quarterTurned(mp4) {
+  const turned = Buffer.from(mp4);
+  const matrix = turned.lastIndexOf("tkhd") + 44;
+  [0, -1, 0, 1, 0].forEach((value, index) => turned.writeInt32BE(value << 16, matrix + 4 * index));
+  return turned;
+}
+
 const brightness = ({ at }, y) => Array.from({ length: 400 }, (_, x) => at(760 + x, y)[1]);
 
 describe("a film of a turned photo, a captioned photo and three kinds of clip", () => {
@@ -31,7 +39,7 @@ describe("a film of a turned photo, a captioned photo and three kinds of clip", 
       -vf drawbox=c=white:t=fill:enable='between(t,6.5,6.7)',select='lt(t,1)+not(mod(n,6))' -fps_mode vfr ${H264}
       -metadata location=+37.5665+126.9780/`);
     const lying = await made(`-f lavfi -i color=black:s=320x180:d=3,drawbox=w=160:c=white:t=fill ${H264}`);
-    const upright = await made("-c copy -metadata:s:v rotate=90", { input: lying });
+    const upright = quarterTurned(lying);
     const hdr = await made(`-f lavfi -i color=0xbe8c6e:s=320x180:d=3,format=gbrp
       -vf scale=out_color_matrix=bt709,format=yuv420p,setparams=color_primaries=bt709:color_trc=bt709:colorspace=bt709:range=tv,zscale=t=linear,format=gbrpf32le,zscale=p=bt2020:t=arib-std-b67:m=bt2020nc:r=tv:npl=203,format=yuv420p10le
       -c:v libx264 -preset ultrafast -color_primaries bt2020 -color_trc arib-std-b67 -colorspace bt2020nc`);
