@@ -5,9 +5,11 @@ import { Field, pageAnswer } from "../pages";
 const STYLE = `
 html,body{height:100%;overflow:hidden}
 body{background:#000;color:#f7f5fa}
-#pairing{padding-top:18vh;text-align:center}
-#pairing input{background:#16141a;font-size:2rem;letter-spacing:.3em;text-align:center;text-transform:uppercase}
-#pairing .primary{background:#f7f5fa;color:#211e29}
+#pairing{max-width:26em;padding-top:12vh;font-size:4vmin;text-align:center}
+#pairing h1{font-size:1.9em}
+#pairing label{margin-top:1.2em}
+#pairing input{margin-top:.15em;padding:.1em;border-radius:.25em;background:#16141a;font-size:3em;letter-spacing:.3em;text-align:center;text-transform:uppercase}
+#pairing .primary{margin-top:.4em;padding:.5em;border-radius:2em;background:#f7f5fa;color:#211e29}
 #pairing-error{color:#f0b9a0}
 :focus-visible{outline-color:#f7f5fa}
 #again{position:fixed;right:3vh;bottom:3vh;background:none;border:0;color:#8c8a8f;font-size:2vh}

@@ -33,7 +33,7 @@ export function Messages({ path, messages }: { path: string; messages: List<Publ
           <li key={id}>
             <p className="written">{body}</p>
             <p className="note">
-              <b>{name}</b> {[relation, formatDay(seoulDay(createdAt))].filter(Boolean).join(" · ")}
+              <b>{name}</b> <span>{[relation, formatDay(seoulDay(createdAt))].filter(Boolean).join(" · ")}</span>
             </p>
           </li>
         ))}
@@ -83,7 +83,7 @@ function GuestForm({ notice, path, refused }: NoticeView & { refused?: RefusedFo
           <label className="choice">
             <input {...tick("familyOnly")} /> 유가족에게만 보이기
           </label>
-          <p className="note">남기신 글은 유가족이 계속 간직합니다. 고르지 않으면 이 부고와 빈소 화면에도 실립니다.</p>
+          <p className="note">체크하지 않으면 이 부고와 빈소 화면에도 실립니다. 글은 유가족이 계속 간직합니다.</p>
         </div>
         <details open={!!typed("phone")}>
           <summary>연락처 남기기 (선택)</summary>

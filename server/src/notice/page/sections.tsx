@@ -72,7 +72,7 @@ function Facts({ facts }: { facts: NoticeFact[] }) {
   );
 }
 
-export function Schedule({ notice, path, isOver }: NoticeView) {
+export function Schedule({ notice, path, video, isOver, isArchived }: NoticeView) {
   // Once it is over, nothing more will be announced.
   const facts = noticeFacts(notice).filter(({ key, known }) => key !== "address" && (known || !isOver));
   return (
@@ -88,6 +88,16 @@ export function Schedule({ notice, path, isOver }: NoticeView) {
         {notice.accounts.length > 0 && (
           <a className="button" href="#accounts">
             계좌 보기
+          </a>
+        )}
+        {video && (
+          <a className="button" href="#video">
+            영상 보기
+          </a>
+        )}
+        {!isArchived && (
+          <a className="button" href="#guest-book">
+            위로의 글 남기기
           </a>
         )}
       </p>
@@ -148,7 +158,7 @@ export function Accounts({ accounts }: Notice) {
         {accounts.map(({ id, bank, number, holder }) => (
           <li key={id}>
             <p>
-              <b>{bankNameOf(bank)}</b> <span className="holder">{`예금주 ${holder}`}</span>
+              <b>{bankNameOf(bank)}</b> <span>{`예금주 ${holder}`}</span>
             </p>
             <p className="number whole">
               {digitGroupsOf(number).map((group, index) => (

@@ -30,13 +30,14 @@ dd{margin:0;font-weight:500}
 .actions{display:flex;flex-wrap:wrap;gap:8px;padding-top:.4rem}
 .actions:empty{display:none}
 .actions>*{flex:1 1 auto;padding:.3rem .7rem;font-size:.92rem}
+#schedule .actions>*{flex-basis:40%}
 .whole{-webkit-user-select:all;user-select:all}
 #accounts li{margin-bottom:11px;padding:.9rem 1rem;background:var(--fill);border-radius:20px}
 #accounts li p{margin:0}
 #accounts button{width:100%;margin-top:.5rem;background:#fff;border-color:var(--outline)}
-.holder{margin-left:.4rem}
+#accounts b{margin-right:.4rem}
 .number{font-size:1.35rem;font-weight:600;font-variant-numeric:tabular-nums}
-.number span+span{margin-left:.3em}
+.number span{display:inline-block;margin-right:.3em}
 video{display:block;width:100%;aspect-ratio:16/9;background:#000;border-radius:16px}
 fieldset{min-width:0;margin:0;padding:0;border:0}
 legend{padding:0;color:var(--soft)}
@@ -50,12 +51,23 @@ form:has([value=remote]:checked) .if-remote,.receipt:target{display:block}
 form:has([value=remote]:checked) .if-message{display:none}
 .receipt{margin-top:1.6rem;font-weight:600;scroll-margin-top:5rem;outline:0}
 .messages li{padding:.5rem 0;border-bottom:1px solid var(--line)}
+.messages span{display:inline-block}
 .messages b{margin-right:.3rem;color:var(--text)}
 footer{margin-top:2.6rem;text-align:center}
-footer p{margin:.2rem 0}
+footer p{margin:.2rem 0;text-wrap:balance}
 #said{position:fixed;left:20px;right:20px;bottom:1rem;max-width:30rem;margin:0 auto;text-align:center;color:#f7f5fa;
   background:#26222e;border-radius:20px;pointer-events:none}
 #said:not(:empty){padding:.8rem 1rem}
+@media screen and (max-width:16em){
+dl{display:block}
+dd{margin-bottom:.6rem}
+header h1{font-size:1.2rem}
+.number{font-size:1.05rem}
+.reachable a{margin-left:0}
+#accounts li{padding:.5rem}
+#accounts b{display:block}
+#schedule .actions>*{flex-basis:100%}
+}
 `;
 
 const PRINT = `

@@ -28,4 +28,11 @@ ${PAPERS.join("")}
 details{margin-top:1rem;border-top:1px solid var(--line)}
 summary{padding:1rem 0 .3rem;min-height:48px;cursor:pointer;color:var(--soft)}
 footer{margin-top:2rem;text-align:center}
+@media (max-width:16em){
+.letter{padding:.4rem .5rem 1rem}
+.letter h1{font-size:1.15rem}
+.item,.terms dl{display:block}
+.terms{padding:.5rem}
+.terms dd{margin-bottom:.4rem}
+}
 `;
