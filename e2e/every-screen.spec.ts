@@ -1,30 +1,84 @@
 import { expect, expectAccessible, test } from "./support";
 import { fillHall, screensOf } from "./support/filled-hall";
+import { button } from "./support/looking";
 
-/** The words that reach past either side of the window. */
-const wordsCutOff = (page) =>
+const STAFF_SCREENS = ["details", "paste-visits", "monitor", "halls", "halls-new", "sales", "staff", "catalogue"];
+
+/** Words that reach past the window or their own box, and keys or blanks that stand where words should. */
+const faultyWords = (page) =>
   page.evaluate(() =>
-    [...document.body.querySelectorAll("*")]
+    [...document.body.querySelectorAll(":not([aria-hidden=true] *)")]
       .filter((element) => element.childElementCount === 0 && element.textContent?.trim())
       .filter((element) => element.checkVisibility({ opacityProperty: true }))
       .filter((element) => {
         const { left, right } = element.getBoundingClientRect();
-        return left < -1 || right > innerWidth + 1;
+        const isCut = left < -1 || right > innerWidth + 1 || element.scrollWidth > element.clientWidth + 1;
+        return isCut || /\{\{|^[a-z]\w*([.:][a-z]\w*)+$/.test(element.textContent);
       })
       .map((element) => element.textContent),
   );
 
+async function visit(page, address) {
+  await page.goto(address);
+  await expect(page.getByRole("heading", { level: 1 }).first()).toBeVisible();
+  await expect(page.getByRole("progressbar")).toHaveCount(0);
+}
+
+/** As the browser's own font size setting does. */
+async function doubleText(page) {
+  const browser = await page.context().newCDPSession(page);
+  await browser.send("Page.enable");
+  await browser.send("Page.setFontSizes", { fontSizes: { standard: 32 } });
+}
+
 test.use({ viewport: { width: 360, height: 740 } });
 
 test("every screen of a filled hall fits a narrow phone, and is accessible", async ({ server, openApp }) => {
+  test.slow();
   const { hall, admin, publicPages } = await fillHall(server);
   const page = await openApp(admin);
   for (const [name, address] of Object.entries({ ...screensOf(hall), ...publicPages }))
     await test.step(name, async () => {
-      await page.goto(address);
-      await expect(page.getByRole("heading", { level: 1 }).first()).toBeVisible();
-      await expect(page.getByRole("progressbar")).toHaveCount(0);
+      await visit(page, address);
       await expectAccessible(page);
-      expect(await wordsCutOff(page)).toEqual([]);
+      expect(await faultyWords(page)).toEqual([]);
     });
+});
+
+test("the family's screens fit in English at 200% text", async ({ server, otherDevice }) => {
+  const { hall, family, publicPages } = await fillHall(server);
+  const page = await otherDevice(family, { locale: "en-US" });
+  await doubleText(page);
+  await visit(page, screensOf(hall).home);
+  await expect(page.getByText(hall.room, { exact: true })).toHaveCSS("font-size", "34px");
+  for (const [name, address] of Object.entries({ ...screensOf(hall), ...publicPages })) {
+    if (STAFF_SCREENS.includes(name)) continue;
+    await visit(page, address);
+    expect(await faultyWords(page), name).toEqual([]);
+  }
+});
+
+test("a shortcut brings the accounts into view, and their sheet opens within a few slow frames", async ({
+  funeral,
+  openApp,
+}) => {
+  const page = await openApp(funeral.family, `/hall/${funeral.hall.id}/notice`);
+  await button(page, "계좌").tap();
+  await expect(button(page, "계좌 추가")).toBeInViewport();
+  const lastButtonsFoot = await button(page, "계좌 추가").evaluate(async (add: HTMLElement) => {
+    add.click();
+    for (let frame = 0; frame < 14; frame++) {
+      await new Promise(requestAnimationFrame);
+      for (const until = performance.now() + 150; performance.now() < until;);
+    }
+    return document.querySelector("[aria-modal] [aria-label=다음]")?.getBoundingClientRect().bottom;
+  });
+  expect(lastButtonsFoot).toBeLessThan(740);
+});
+
+test("staff are told of gifts that are on sale at example prices", async ({ funeral, openApp }) => {
+  const page = await openApp(funeral.admin, "/halls");
+  await expect(page.getByText(/예시 가격으로 판매 중입니다/)).toBeVisible();
+  await button(page, "가격 정하기").tap();
+  await expect(button(page, /아카시아 벌꿀/)).toContainText("예시 가격");
 });

@@ -110,6 +110,10 @@ test("the chief mourner invites a relative, whose removal shuts their open scree
 }) => {
   const phone = newPhone();
   const page = await openApp(funeral.family, `/hall/${funeral.hall.id}/members`);
+  await button(page, "내 이름 넣기").click();
+  await page.getByRole("textbox", { name: "이름" }).fill("홍상주");
+  await button(page, "저장").click();
+  await expect(page.getByText("홍상주 (나)")).toBeVisible();
   await button(page, "가족 초대").click();
   await page.getByLabel("휴대전화 번호").fill(phone);
   await page.getByLabel("이름").fill("홍서연");

@@ -143,7 +143,7 @@ test("an account is saved only once it is confirmed, and its history shows", asy
 
   await button(page, "맞습니다, 저장").click();
   await button(page, "변경 기록").click();
-  await expect(page.getByText("iM뱅크 01234501234567 홍상주")).toBeVisible();
+  await expect(page.getByText("iM뱅크 0123 4501 2345 67 홍상주")).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, "notice-history");
 });

@@ -100,7 +100,7 @@ test("guests are thanked from their records, each in the right words", async ({ 
   await page.getByRole("radio", { name: /벌꿀/ }).click();
   await screenshot(page, "thanks-gifts");
 
-  await button(page, "미리 보기").click();
+  await button(page, "미리보기").click();
   await expect(page.getByTestId("card-preview")).toContainText(/김영희 님께.*하느님.*홍영미 올림/s);
   await look(page, "thanks-preview-card");
   await page.getByRole("tab", { name: "문자" }).click();
@@ -126,7 +126,7 @@ test("guests are thanked from their records, each in the right words", async ({ 
   await page.getByRole("textbox", { name: /감사장에 적을 성함/ }).fill("김 선생님");
   await page.getByRole("radio", { name: "마음 전하신 분" }).click();
   await button(page, "저장").click();
-  await button(page, "미리 보기").click();
+  await button(page, "미리보기").click();
   await expect(page.getByTestId("card-preview")).toContainText("김 선생님께멀리서");
 });
 

@@ -90,7 +90,7 @@ test("items are sorted, dragged, moved, captioned and removed, and a relative se
 
   await tile(4).click();
   await page.getByRole("textbox", { name: /자막/ }).fill("첫 손주와 함께 100%");
-  await button(page, "앞으로").click();
+  await button(page, "앞 순서로").click();
   await screenshot(page, "video-item");
   await expectAccessible(page);
   await button(page, "저장").click();

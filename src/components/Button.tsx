@@ -12,6 +12,9 @@ const LOOKS = {
   danger: { box: { backgroundColor: tones.bad.fill }, text: color.error },
 } satisfies Record<string, { box: ViewStyle; text: string }>;
 
+// Two main buttons share the footer, which never scrolls away.
+const MOST_LABEL_SCALE = 1.7;
+
 export interface ButtonProps {
   label: string;
   onPress: () => unknown;
@@ -32,8 +35,8 @@ export interface ButtonProps {
 export function Button(props: ButtonProps) {
   const { label, variant = "primary", icon, busy, disabled, compact, grow, accessibilityLabel, style, ...rest } = props;
   const look = LOOKS[variant];
-  // Half a line has no room for both an icon and large text.
-  const tight = useLargeText() && grow;
+  // A line has no room for both an icon and large text.
+  const tight = useLargeText();
   return (
     <Touchable
       {...rest}
@@ -55,7 +58,13 @@ export function Button(props: ButtonProps) {
       ) : (
         icon && !tight && <Icon name={icon} size={20} color={look.text} />
       )}
-      <Text variant={compact ? "secondary" : "label"} strong center style={{ color: look.text, flexShrink: 1 }}>
+      <Text
+        variant={compact ? "secondary" : "label"}
+        maxFontSizeMultiplier={MOST_LABEL_SCALE}
+        strong
+        center
+        style={{ color: look.text, flexShrink: 1 }}
+      >
         {label}
       </Text>
     </Touchable>

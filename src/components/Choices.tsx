@@ -54,7 +54,7 @@ export function Chip({ label, selected, role = "checkbox", ...rest }: ChipProps)
       {...rest}
       {...(selected !== undefined && { role, "aria-checked": selected })}
       aria-label={label}
-      style={[styles.chip, selected && styles.chosenChip, rest.disabled && disabledLook]}
+      style={[styles.chip, selected && styles.chosenChip, rest.disabled && !selected && disabledLook]}
     >
       {selected && <Icon name="checkmark" size={18} />}
       <Text variant="secondary" tone="primary" strong={selected} style={styles.chipLabel}>

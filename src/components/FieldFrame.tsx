@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { color, radius, size, space, typeScale } from "@/theme/tokens";
 import { Column, Inline } from "./Layout";
 import { Text } from "./Text";
+import { useLargeText } from "./use-large-text";
 
 export interface FieldProps {
   label: string;
@@ -23,6 +24,7 @@ interface FrameProps extends FieldProps {
 
 export function FieldFrame({ label, hint, error, optional, hideLabel, noteId, counter, children }: FrameProps) {
   const { t } = useTranslation();
+  const largeText = useLargeText();
   const note = error || hint;
   return (
     <Column style={styles.frame}>
@@ -40,14 +42,14 @@ export function FieldFrame({ label, hint, error, optional, hideLabel, noteId, co
       )}
       {children}
       {!!(note || counter) && (
-        <Inline align="flex-start" style={styles.line}>
+        <Inline wrap align="flex-start" style={[styles.line, styles.under]}>
           <Text
             key={error ? "error" : "hint"}
             id={noteId}
             role={error ? "alert" : undefined}
             variant="secondary"
             tone={error ? "error" : "tertiary"}
-            style={styles.note}
+            style={[styles.note, largeText && !!note && styles.wholeLine]}
           >
             {note}
           </Text>
@@ -61,7 +63,9 @@ export function FieldFrame({ label, hint, error, optional, hideLabel, noteId, co
 const styles = StyleSheet.create({
   frame: { gap: 6 },
   line: { paddingHorizontal: space.xs },
-  note: { flex: 1 },
+  under: { justifyContent: "flex-end", rowGap: 0 },
+  note: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
+  wholeLine: { flexBasis: "100%" },
 });
 
 export const fieldStyles = StyleSheet.create({

@@ -2,6 +2,7 @@ import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { createContext, useContext, type ComponentType, type Ref } from "react";
 import { Platform, TextInput, type TextInputProps } from "react-native";
 import { color, MOST_TEXT_SCALE } from "@/theme/tokens";
+import { enlarged } from "./text-scale";
 
 export const InSheetContext = createContext(false);
 
@@ -18,6 +19,7 @@ export function Input(props: InputProps) {
       placeholderTextColor={color.textTertiary}
       cursorColor={color.dark}
       {...props}
+      style={enlarged(props.style, props.maxFontSizeMultiplier)}
     />
   );
 }

@@ -49,7 +49,7 @@ export function MomentField({ mode, value, onChange, min, max = LAST_DAY, disabl
       >
         <Inline aria-hidden grow gap="xs" style={[styles.words, typing && styles.covered]}>
           <Text tone={words ? "primary" : "tertiary"} style={styles.value}>
-            {words || t("choose")}
+            {words || (disabled ? "–" : t("choose"))}
           </Text>
           {icon && <Icon name={icon} size={20} color={color.textSecondary} />}
         </Inline>

@@ -34,7 +34,7 @@ export function PickerField({
         style={[fieldStyles.box, styles.box, !!frame.error && fieldStyles.invalid, disabled && fieldStyles.locked]}
       >
         <Text tone={value ? "primary" : "tertiary"} style={styles.value}>
-          {value || (placeholder ?? t("choose"))}
+          {value || (placeholder ?? (disabled ? "–" : t("choose")))}
         </Text>
         {icon && <Icon name={icon} size={20} color={color.textSecondary} />}
       </Touchable>

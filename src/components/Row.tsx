@@ -30,7 +30,7 @@ function Content({ title, subtitle, icon, leading, value, trailing, children, da
   return (
     <>
       {leading}
-      {icon && <Icon name={icon} color={danger ? color.error : color.textSecondary} />}
+      {icon && !stacked && <Icon name={icon} color={danger ? color.error : color.textSecondary} />}
       <Column gap="none" grow>
         <Text variant="label" tone={danger ? "error" : "primary"}>
           {title}
@@ -55,15 +55,17 @@ function Content({ title, subtitle, icon, leading, value, trailing, children, da
 }
 
 export function Row({ onPress, ...row }: RowContent & { onPress?: () => unknown }) {
+  const largeText = useLargeText();
+  const line = [styles.row, largeText && styles.wide];
   return (
-    <Inline gap="xs" testID={row.testID}>
+    <Inline wrap gap="xs" testID={row.testID} style={largeText && !!row.action && styles.holder}>
       {onPress ? (
-        <Touchable onPress={onPress} disabled={row.disabled} style={[styles.row, row.disabled && disabledLook]}>
+        <Touchable onPress={onPress} disabled={row.disabled} style={[line, row.disabled && disabledLook]}>
           <Content {...row} />
           {!row.action && <Icon name="chevron-forward" size={18} color={color.textTertiary} />}
         </Touchable>
       ) : (
-        <View style={styles.row}>
+        <View style={line}>
           <Content {...row} />
         </View>
       )}
@@ -127,7 +129,19 @@ export function SwitchRow({ checked, onChange, ...row }: ToggleProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: "row", alignItems: "center", gap: space.md, minHeight: 56, paddingVertical: space.md },
+  holder: { justifyContent: "flex-end", paddingBottom: space.sm },
+  // Leaves room for a round button. One with words moves to the next line.
+  wide: { flexBasis: "75%" },
+  row: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    minHeight: 56,
+    paddingVertical: space.md,
+  },
   value: { flexShrink: 1, maxWidth: "60%", textAlign: "right" },
   below: { marginTop: space.xs },
   tick: {

@@ -15,6 +15,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { isOnline } from "@/services/connection";
 import { color, fills, size, space } from "@/theme/tokens";
 import { dockClearance } from "./Dock";
+import { ReportFooter } from "./footer-height";
 import { Header, type HeaderProps } from "./Header";
 import { Backdrop, Column } from "./Layout";
 import { useSurroundings } from "./screen-context";
@@ -88,6 +89,7 @@ function Frame({
               ]}
             >
               {footer}
+              <ReportFooter height={footerHeight} />
             </Column>
           )}
         </View>

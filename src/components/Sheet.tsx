@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, Platform, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useModalTurn } from "@/platform/modal-turn";
 import { color, radius, size, space } from "@/theme/tokens";
@@ -11,6 +12,7 @@ import { Card } from "./Card";
 import { confirmDiscard } from "./discard";
 import { InSheetContext } from "./Input";
 import { Column, Inline } from "./Layout";
+import { Pair } from "./Pair";
 import { Text } from "./Text";
 import { ToastHost } from "./ToastHost";
 import { useLargeText } from "./use-large-text";
@@ -39,6 +41,9 @@ export interface SheetProps {
 }
 
 const ON_WEB = Platform.OS === "web";
+
+// The usual spring advances by frames, so a busy device showed the backdrop alone for seconds. This goes by the clock.
+const SLIDE = { duration: 260, easing: Easing.out(Easing.cubic) };
 
 const Paper = ({ style }: BottomSheetBackgroundProps) => <View pointerEvents="none" style={[style, styles.paper]} />;
 
@@ -74,6 +79,7 @@ function OpenSheet(props: SheetProps) {
         <BottomSheet
           // Otherwise a browser scrolls the sheet's clipped frame to a field that is focused while it slides in.
           detached={ON_WEB}
+          animationConfigs={SLIDE}
           accessible={false}
           accessibilityRole="none"
           accessibilityLabel={null}
@@ -110,10 +116,10 @@ function OpenSheet(props: SheetProps) {
                 )}
                 {footer}
                 {onSave && (
-                  <Inline align="stretch" style={styles.buttons}>
+                  <Pair>
                     <Button grow variant="secondary" label={t("cancel")} disabled={busy} onPress={askToClose} />
                     <Button grow label={saveLabel ?? t("save")} busy={busy} disabled={saveDisabled} onPress={onSave} />
-                  </Inline>
+                  </Pair>
                 )}
               </Column>
             </InSheetContext>
@@ -144,5 +150,4 @@ const styles = StyleSheet.create({
     backgroundColor: color.sheet,
   },
   card: { gap: space.lg },
-  buttons: { marginTop: space.xs },
 });

@@ -1,5 +1,6 @@
 import { Text as NativeText, Platform, type TextProps as NativeTextProps, type TextStyle } from "react-native";
-import { color, font, MOST_TEXT_SCALE, typeScale } from "@/theme/tokens";
+import { color, font, MOST_TEXT_SCALE, MOST_TITLE_SCALE, typeScale } from "@/theme/tokens";
+import { enlarged } from "./text-scale";
 
 const TEXT_COLORS = {
   primary: color.text,
@@ -10,7 +11,7 @@ const TEXT_COLORS = {
 };
 
 // Korean lines break between words. Android does so by itself.
-const wordBreaks = Platform.OS === "web" && ({ wordBreak: "keep-all", overflowWrap: "anywhere" } as TextStyle);
+export const wordBreaks = Platform.OS === "web" && ({ wordBreak: "keep-all", overflowWrap: "anywhere" } as TextStyle);
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
@@ -23,20 +24,24 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = "body", tone, strong, center, heading, style, ...rest }: TextProps) {
   const small = variant === "secondary" || variant === "caption" || variant === "overline";
+  const mostScale = rest.maxFontSizeMultiplier ?? MOST_TITLE_SCALE[variant] ?? MOST_TEXT_SCALE;
   return (
     <NativeText
-      maxFontSizeMultiplier={MOST_TEXT_SCALE}
+      maxFontSizeMultiplier={mostScale}
       lineBreakStrategyIOS="hangul-word"
       {...(heading && { role: "heading", "aria-level": heading })}
       {...rest}
-      style={[
-        typeScale[variant],
-        wordBreaks,
-        { color: TEXT_COLORS[tone ?? (small ? "secondary" : "primary")] },
-        strong && font.strong,
-        center && { textAlign: "center" },
-        style,
-      ]}
+      style={enlarged(
+        [
+          typeScale[variant],
+          wordBreaks,
+          { color: TEXT_COLORS[tone ?? (small ? "secondary" : "primary")] },
+          strong && font.strong,
+          center && { textAlign: "center" },
+          style,
+        ],
+        mostScale,
+      )}
     />
   );
 }

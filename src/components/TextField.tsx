@@ -1,15 +1,19 @@
 import { countCharacters, tidyParagraphs } from "@memorial/domain";
 import { useId, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View, type TextInputProps } from "react-native";
+import { Platform, StyleSheet, View, type TextInputProps, type TextStyle } from "react-native";
 import { color, radius, space, typeScale } from "@/theme/tokens";
 import { IconButton } from "./Button";
 import { FieldFrame, fieldStyles, type FieldProps } from "./FieldFrame";
 import { Icon } from "./Icon";
 import { Input, type InputProps } from "./Input";
-import { Text } from "./Text";
+import { Text, wordBreaks } from "./Text";
+import { useLargeText } from "./use-large-text";
 
 const VERBATIM = { autoCapitalize: "none", autoCorrect: false } as const;
+
+// A phone's field grows with its text unasked.
+const growing = Platform.OS === "web" && ({ fieldSizing: "content" } as TextStyle);
 
 const KEYPADS = {
   text: {},
@@ -79,7 +83,7 @@ export function TextField(props: TextFieldProps) {
             setFocused(false);
             input.onBlur?.(event);
           }}
-          style={[fieldStyles.input, input.multiline && styles.paragraphs, input.style]}
+          style={[fieldStyles.input, input.multiline && [styles.paragraphs, wordBreaks, growing], input.style]}
         />
         {trailing}
       </View>
@@ -88,7 +92,7 @@ export function TextField(props: TextFieldProps) {
 }
 
 interface SearchFieldProps {
-  /** Also the placeholder. */
+  /** Also the placeholder, unless large text would cut it off. */
   label: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -97,13 +101,14 @@ interface SearchFieldProps {
 export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
   const { t } = useTranslation();
   const [focused, setFocused] = useState(false);
+  const largeText = useLargeText();
   return (
     <View style={[fieldStyles.box, styles.search, focused && fieldStyles.focused]}>
       <Icon name="search-outline" size={20} color={color.textTertiary} />
       <Input
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={largeText ? t("search") : label}
         enterKeyHint="search"
         {...VERBATIM}
         value={value}

@@ -5,6 +5,7 @@ import { create } from "zustand";
 import { hideToast, useToastStore } from "@/state/toast";
 import { color, radius, shadow, size, space } from "@/theme/tokens";
 import { dockClearance } from "./Dock";
+import { useFooterHeight } from "./footer-height";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 import { useKeyboardShown } from "./use-keyboard-shown";
@@ -29,7 +30,8 @@ export function ToastHost({ overSheet }: { overSheet?: boolean }) {
   const shown = useToastStore((state) => (topmost ? state.shown : null));
   const { top, bottom } = useSafeAreaInsets();
   const atTop = useKeyboardShown() || overSheet;
-  const place = atTop ? { top: top + space.md } : { bottom: dockClearance(bottom) + size.action + space.xl };
+  const covered = Math.max(useFooterHeight(), dockClearance(bottom) + space.md);
+  const place = atTop ? { top: top + space.md } : { bottom: covered };
   const action = shown?.action;
 
   useEffect(() => {

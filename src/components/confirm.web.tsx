@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { Modal, StyleSheet, View } from "react-native";
+import { Modal, ScrollView, StyleSheet } from "react-native";
 import { create } from "zustand";
 import { color, radius, shadow, space } from "@/theme/tokens";
 import { Button } from "./Button";
 import type { Question } from "./confirm.types";
-import { Column, Inline } from "./Layout";
+import { Column } from "./Layout";
+import { Pair } from "./Pair";
 import { Text } from "./Text";
 
 const useAsked = create<{ asked: (Question & { resolve: (agreed: boolean) => void }) | null }>(() => ({ asked: null }));
@@ -25,7 +26,7 @@ export function ConfirmHost() {
   if (!asked) return null;
   return (
     <Modal transparent aria-label={asked.title} onRequestClose={() => answer(false)}>
-      <View style={styles.scrim}>
+      <ScrollView contentContainerStyle={styles.scrim}>
         <Column gap="xl" testID="confirm" style={styles.dialog}>
           <Column gap="sm">
             <Text variant="heading" heading={2}>
@@ -33,7 +34,7 @@ export function ConfirmHost() {
             </Text>
             {!!asked.message && <Text tone="secondary">{asked.message}</Text>}
           </Column>
-          <Inline align="stretch">
+          <Pair>
             <Button grow variant="secondary" label={asked.cancelLabel ?? t("cancel")} onPress={() => answer(false)} />
             <Button
               grow
@@ -41,16 +42,16 @@ export function ConfirmHost() {
               label={asked.confirmLabel}
               onPress={() => answer(true)}
             />
-          </Inline>
+          </Pair>
         </Column>
-      </View>
+      </ScrollView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
   scrim: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
     padding: space.gutter,

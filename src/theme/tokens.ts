@@ -60,6 +60,13 @@ export const typeScale = {
 /** Text follows the phone's setting up to this factor. */
 export const MOST_TEXT_SCALE = 2;
 
+/** Titles start large and grow less, or one name would take three lines. They stay above the body's size. */
+export const MOST_TITLE_SCALE: Partial<Record<keyof typeof typeScale, number>> = {
+  display: 1.4,
+  title: 1.45,
+  heading: 1.75,
+};
+
 export const shadow = {
   raised: { boxShadow: "0 7px 14px rgba(60,50,84,0.14)" },
   card: { boxShadow: "0 7px 14px -6px rgba(60,50,84,0.14)" },

@@ -4,6 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ListScreen, SearchField, Segmented, useDebounced, type EmptyStateProps } from "@/components";
 import { FuneralHomePrompt } from "@/features/settings";
+import { ExamplePricesPrompt } from "@/features/thanks";
 import { useList } from "@/services";
 import { HallCard } from "./HallSummary";
 
@@ -39,6 +40,7 @@ export function HallListScreen() {
       empty={empty}
     >
       <FuneralHomePrompt />
+      <ExamplePricesPrompt />
       {!hasNone && (
         <>
           <SearchField label={t("list.search")} value={words} onChangeText={setWords} />

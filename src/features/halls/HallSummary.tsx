@@ -28,7 +28,7 @@ export function HallCard({ hall }: { hall: Hall }) {
   return (
     <Card shape="tile" testID="hall-card" onPress={() => router.push(`/hall/${hall.id}`)}>
       <Column gap="xs">
-        <Inline align="flex-start">
+        <Inline wrap spread>
           <Text variant="heading" style={styles.name}>
             {t("deceased", { name: hall.deceasedName })}
           </Text>
@@ -43,4 +43,4 @@ export function HallCard({ hall }: { hall: Hall }) {
   );
 }
 
-const styles = StyleSheet.create({ name: { flex: 1 } });
+const styles = StyleSheet.create({ name: { flexShrink: 1 } });

@@ -24,7 +24,7 @@ export function MessageSection() {
 
   return (
     <>
-      <EditorSection title={t("fields.message")} fields={["message"]} />
+      <EditorSection landmark="message" title={t("fields.message")} fields={["message"]} />
       <Card>
         <NoticeTextField field="message" hideLabel multiline mostCharacters={LIMITS.messageCharacters} />
         {!readOnly && (
@@ -72,7 +72,7 @@ export function WishesSection() {
         <Row
           icon="film-outline"
           title={t("fields.videoId")}
-          subtitle={t(notice.videoId ? "video.set" : "video.none")}
+          subtitle={notice.videoId ? t("video.set") : readOnly ? null : t("video.none")}
           onPress={() => router.navigate(`/hall/${notice.hallId}/video`)}
         />
       </Card>

@@ -1,4 +1,12 @@
-import { getNotice, listAccountChanges, publishNotice, updateNotice, withChanges, type Notice } from "@memorial/domain";
+import {
+  BLANK_NOTICE,
+  getNotice,
+  listAccountChanges,
+  publishNotice,
+  updateNotice,
+  withChanges,
+  type Notice,
+} from "@memorial/domain";
 import { act, cleanupAsync, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { i18n } from "@/locales";
 import { queryClient } from "@/services";
@@ -14,24 +22,8 @@ const aNotice = (changes: Partial<Notice> = {}): Notice => ({
   ...aHall(),
   hallId: HALL_ID,
   state: "draft",
-  title: "",
-  age: null,
-  sex: null,
-  faith: "none",
-  birthDate: null,
-  deathDate: null,
-  roomState: "named",
-  encoffining: null,
-  departure: null,
-  restingPlace: "",
-  schedule: "",
-  message: "",
-  declinesVisits: false,
-  declinesMoney: false,
-  declinesWreaths: false,
-  videoId: null,
+  ...BLANK_NOTICE,
   mourners: [{ id: "m", name: "홍상주", relation: "아들", phone: null }],
-  accounts: [],
   funeralHome: anInstallation().funeralHome,
   publicSlug: "slug",
   publicUrl: null,
@@ -151,7 +143,7 @@ test("the history names who changed an account, and what it was", async () => {
     answers: [[listAccountChanges, { items: [change], nextCursor: null }]],
   });
   expect(await screen.findByText("김직원 님이 변경")).toBeOnTheScreen();
-  expect(screen.getByText("이전: 국민은행 01234567891 홍상주")).toBeOnTheScreen();
+  expect(screen.getByText("이전: 국민은행 0123 4567 891 홍상주")).toBeOnTheScreen();
 });
 
 test("a portrait's crop keeps its shape and stays inside the photo", () => {

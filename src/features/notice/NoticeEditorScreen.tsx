@@ -18,6 +18,7 @@ import { MournersSection } from "./mourners/MournersSection";
 import { PublishSheet } from "./PublishSheet";
 import { ReplacedEdits } from "./ReplacedEdits";
 import { ScheduleSection } from "./schedule/ScheduleSection";
+import { Shortcuts } from "./Shortcuts";
 import { isSaved, saveNotice, untilSaved, useNotice } from "./use-notice";
 import { useTyping } from "./use-typing";
 
@@ -29,6 +30,7 @@ export function NoticeEditorScreen() {
   const online = useOnline();
   const stalled = useEditStore((queue) => queue.stalled);
   const scroller = useRef<ScrollView>(null);
+  const [landmarks] = useState<Editor["landmarks"]>(() => new Map());
   const [sheet, setSheet] = useState<"publish" | "firstMourner" | null>(null);
 
   const preview = useTask(async () => {
@@ -45,6 +47,7 @@ export function NoticeEditorScreen() {
         notice,
         readOnly,
         typing,
+        landmarks,
         held: online && !stalled ? [] : waiting,
         save: (changes) => void saveNotice(id, changes),
       }
@@ -88,7 +91,7 @@ export function NoticeEditorScreen() {
   return (
     <Screen
       title={t("title")}
-      trailing={notice && <StatusPill label={t(`states.${notice.state}`)} tone={isPublished ? "good" : "neutral"} />}
+      trailing={notice && <StatusPill label={t(`states.${notice.state}`)} tone={isPublished ? "good" : "attention"} />}
       footer={footer}
       scrollRef={scroller}
       onRefresh={query.refetch}
@@ -99,6 +102,7 @@ export function NoticeEditorScreen() {
             <ReplacedEdits />
             <CorrectionBanner />
             <LinkCard />
+            <Shortcuts onScroll={(y) => scroller.current?.scrollTo({ y })} />
             <DeceasedSection />
             <ScheduleSection />
             <MournersSection />

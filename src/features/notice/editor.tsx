@@ -1,7 +1,9 @@
 import type { Notice, NoticeChanges } from "@memorial/domain";
 import { createContext, useContext } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { PendingMark, SectionHeader, TextField, type TextFieldProps } from "@/components";
+import type { Landmark } from "./Shortcuts";
 import type { NoticeField } from "./use-notice";
 import type { TypedField, useTyping } from "./use-typing";
 
@@ -12,6 +14,8 @@ export interface Editor {
   typing: ReturnType<typeof useTyping>;
   /** Fields whose edits can't reach the server for now. */
   held: NoticeField[];
+  /** The section headers that the shortcuts scroll to. */
+  landmarks: Map<Landmark, View | null>;
 }
 
 export const EditorContext = createContext<Editor | null>(null);
@@ -30,12 +34,18 @@ export function NoticeTextField({ field, ...props }: { field: TypedField } & Par
 
 export function EditorSection({
   fields,
+  landmark,
   ...header
 }: {
   title: string;
   count?: number | string;
   fields: NoticeField[];
+  landmark?: Landmark;
 }) {
-  const { held } = useEditor();
-  return <SectionHeader {...header} trailing={fields.some((field) => held.includes(field)) && <PendingMark />} />;
+  const { held, landmarks } = useEditor();
+  return (
+    <View collapsable={false} ref={(view) => void (landmark && landmarks.set(landmark, view))}>
+      <SectionHeader {...header} trailing={fields.some((field) => held.includes(field)) && <PendingMark />} />
+    </View>
+  );
 }

@@ -1,7 +1,9 @@
 import {
+  canCancel,
   formatInstant,
   formatWon,
   isBilled,
+  isRefundDue,
   ORDER_STATUS_NAMES,
   refusalToSettle,
   settleAddOn,
@@ -16,6 +18,12 @@ import { useLanguage } from "@/locales";
 import { useAction } from "@/services";
 
 const TONES = { open: "attention", settled: "good", refunded: "neutral" } as const;
+
+function standingOf(sale: Sale) {
+  if (isRefundDue(sale)) return { tone: "attention", key: "refundDue" } as const;
+  if (sale.settlement === "open" && !isBilled(sale)) return { tone: "neutral", key: "notBilled" } as const;
+  return { tone: TONES[sale.settlement], key: `settlement.${sale.settlement}` } as const;
+}
 
 function useSaleWords(sale: Sale) {
   const { t } = useTranslation(["sales", "common"]);
@@ -36,7 +44,7 @@ function useSaleWords(sale: Sale) {
 export function SaleRow({ sale, onPress }: { sale: Sale; onPress: () => void }) {
   const { t } = useTranslation("sales");
   const { title, about, time, price } = useSaleWords(sale);
-  const isVoid = sale.settlement === "open" && !isBilled(sale);
+  const { tone, key } = standingOf(sale);
   return (
     <Card rows>
       <Row
@@ -46,10 +54,7 @@ export function SaleRow({ sale, onPress }: { sale: Sale; onPress: () => void }) 
         trailing={
           <Column gap="xs" align="flex-end">
             <Text variant="label">{price}</Text>
-            <StatusPill
-              tone={isVoid ? "neutral" : TONES[sale.settlement]}
-              label={t(isVoid ? "notBilled" : `settlement.${sale.settlement}`)}
-            />
+            <StatusPill tone={tone} label={t(key)} />
           </Column>
         }
       >
@@ -65,6 +70,7 @@ export function SettlementSheet({ sale, onClose }: { sale: Sale; onClose: () => 
   const { t } = useTranslation("sales");
   const { title, about, price } = useSaleWords(sale);
   const [settlement, setSettlement] = useState(sale.settlement);
+  const refundNote = t(sale.status && canCancel(sale.status) ? "refundCancels" : "refundNote");
   const settle = useAction(sale.kind === "gifts" ? settleOrder : settleAddOn, { onSuccess: onClose });
   return (
     <Sheet
@@ -81,7 +87,7 @@ export function SettlementSheet({ sale, onClose }: { sale: Sale; onClose: () => 
           <RadioRow
             key={option}
             title={t(`settlement.${option}`)}
-            subtitle={option === "refunded" && sale.kind === "gifts" ? t("refundNote") : undefined}
+            subtitle={option === "refunded" ? refundNote : undefined}
             checked={option === settlement}
             disabled={refusalToSettle(sale, option) !== null}
             onSelect={() => setSettlement(option)}

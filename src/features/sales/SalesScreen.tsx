@@ -1,7 +1,7 @@
 import { formatWon, getSales, listSales, salesPeriod, type Sale, type SalesReport } from "@memorial/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Column, DateField, Inline, ListScreen, Segmented, Text } from "@/components";
+import { Column, DateField, ListScreen, Pair, Segmented, Text } from "@/components";
 import { useLanguage } from "@/locales";
 import { refresh, useList, useResource } from "@/services";
 import { ChargeFigures } from "./ChargeFigures";
@@ -12,24 +12,21 @@ type Entry = Sale | SalesReport["halls"][number];
 
 const READING = { scope: "sales", keepPrevious: true, refetchInterval: 30_000 };
 
-function thisMonth() {
-  const { from, to } = salesPeriod({}, new Date());
-  return { from, to };
-}
-
 export function SalesScreen() {
   const { t } = useTranslation(["sales", "common"]);
   const language = useLanguage();
-  const [range, setRange] = useState(thisMonth);
+  // Until a date is chosen the server decides, so a screen left open overnight takes in the new day.
+  const [chosen, choose] = useState<Pick<SalesReport, "from" | "to">>();
   const [view, setView] = useState<"halls" | "orders">("halls");
   const [openSale, setOpenSale] = useState<Sale>();
   const [pricing, setPricing] = useState(false);
-  const report = useResource(getSales, { query: range }, READING);
-  const orders = useList(listSales, { query: range }, { ...READING, enabled: view === "orders" });
+  const report = useResource(getSales, { query: chosen ?? {} }, READING);
+  const orders = useList(listSales, { query: chosen ?? {} }, { ...READING, enabled: view === "orders" });
 
+  const range = chosen ?? report.data ?? salesPeriod({}, new Date());
   // Moving one end past the other takes it along, so the range is never backwards.
-  const setFrom = (from: string) => from && setRange(({ to }) => ({ from, to: from > to ? from : to }));
-  const setTo = (to: string) => to && setRange(({ from }) => ({ from: to < from ? to : from, to }));
+  const setFrom = (from: string) => from && choose({ from, to: from > range.to ? from : range.to });
+  const setTo = (to: string) => to && choose({ from: to < range.from ? to : range.from, to });
 
   return (
     <>
@@ -53,14 +50,14 @@ export function SalesScreen() {
         }
         empty={{ icon: "receipt-outline", title: t("empty.title"), message: t("empty.message") }}
       >
-        <Inline align="flex-start">
+        <Pair>
           <Column grow>
             <DateField label={t("from")} value={range.from} onChange={setFrom} />
           </Column>
           <Column grow>
             <DateField label={t("to")} value={range.to} onChange={setTo} />
           </Column>
-        </Inline>
+        </Pair>
         {report.data && (
           <ChargeFigures title={t("total")} charges={report.data}>
             <Text variant="secondary" center>

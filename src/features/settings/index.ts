@@ -1,3 +1,4 @@
+export { NameSheet } from "./AccountSheets";
 export { FuneralHomePrompt } from "./FuneralHomeForm";
 export { ColleagueChoice, InviteSheet, personLines } from "./people";
 export { SettingsScreen } from "./SettingsScreen";

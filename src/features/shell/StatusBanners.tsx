@@ -55,7 +55,7 @@ function TrialBanner() {
   return (
     <Inline gap="xs" testID="trial-banner">
       <Icon name="information-circle-outline" size={16} color={color.textSecondary} />
-      <Text variant="caption" style={{ flex: 1 }}>
+      <Text variant="caption" maxFontSizeMultiplier={1.3} style={{ flex: 1 }}>
         {t("trial")}
       </Text>
     </Inline>

@@ -1,7 +1,6 @@
 import { CARD_TEMPLATES, cardPicturePath, cardTemplateIdSchema, LIMITS, type Greetings } from "@memorial/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { Button, Card, Chip, confirm, Inline, SectionHeader, Segmented, Text, TextField } from "@/components";
 import { useLanguage } from "@/locales";
 import type { Writing } from "./batch";
@@ -65,7 +64,6 @@ export function CardSection(writing: Writing) {
           error={errors[key]?.[language]}
           mostCharacters={LIMITS.greetingCharacters}
           onChangeText={(text) => change({ [key]: text })}
-          style={styles.greeting}
         />
         {draft[key] !== undefined && <Button compact variant="quiet" label={t("card.restore")} onPress={restore} />}
         <TextField
@@ -88,7 +86,3 @@ export function CardSection(writing: Writing) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  greeting: { minHeight: 270 },
-});

@@ -2,7 +2,7 @@ import { formatWon, listGiftItems, type GiftItem } from "@memorial/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Button, Card, Picture, QueryView, Row, Screen, SectionHeader } from "@/components";
+import { Banner, Button, Card, Picture, QueryView, Row, Screen, SectionHeader, StatusPill } from "@/components";
 import { useLanguage } from "@/locales";
 import { useResource } from "@/services";
 import { GiftItemSheet } from "./GiftItemSheet";
@@ -25,7 +25,9 @@ export function CatalogueScreen() {
               subtitle={formatWon(item.price, language)}
               leading={<Picture uri={item.imageUrl} label="" style={styles.picture} />}
               onPress={() => setEditing(item)}
-            />
+            >
+              {item.examplePrice && <StatusPill tone="attention" label={t("example.mark")} />}
+            </Row>
           ))}
         </Card>
       </>
@@ -44,6 +46,9 @@ export function CatalogueScreen() {
       >
         {({ items }) => (
           <>
+            {items.some((item) => item.active && item.examplePrice) && (
+              <Banner tone="attention" message={t("example.howTo")} />
+            )}
             {section(
               t("catalogue.offered"),
               items.filter((item) => item.active),

@@ -1,6 +1,6 @@
 import { batchSizeRefusal, formatWon, LIMITS } from "@memorial/domain";
 import { useTranslation } from "react-i18next";
-import { Button, Text } from "@/components";
+import { Button, FooterNote } from "@/components";
 import { useLanguage } from "@/locales";
 import type { Writing } from "./batch";
 import { keepFirstBatch } from "./draft";
@@ -11,7 +11,13 @@ export function ConfirmBar({ draft, batch, change, onConfirm }: Writing & { onCo
   const language = useLanguage();
   const { people, errors, gift, giftGone, total } = batch;
   const count = people.ready.length;
-  if (count === 0) return <Button disabled label={t("confirm.open")} onPress={onConfirm} />;
+  if (count === 0)
+    return (
+      <>
+        <FooterNote>{t("confirm.nobody")}</FooterNote>
+        <Button disabled label={t("confirm.open")} onPress={onConfirm} />
+      </>
+    );
 
   const tooMany = batchSizeRefusal(count)?.wording[language];
   const [wrongWords] = Object.keys(errors) as (keyof Omit<Writing["batch"]["words"], "templateId">)[];
@@ -24,9 +30,9 @@ export function ConfirmBar({ draft, batch, change, onConfirm }: Writing & { onCo
   ];
   return (
     <>
-      <Text variant="secondary" center strong={!!obstacle} tone={obstacle ? "error" : "secondary"} aria-live="polite">
+      <FooterNote strong={!!obstacle} tone={obstacle ? "error" : "secondary"} aria-live="polite">
         {obstacle || summary.filter(Boolean).join(" · ")}
-      </Text>
+      </FooterNote>
       {!!tooMany && (
         <Button
           compact

@@ -1,7 +1,7 @@
 import { formatWon, type GiftItem } from "@memorial/domain";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Banner, Card, Figures, Inline, RadioRow, SectionHeader, Text } from "@/components";
+import { Banner, Card, Figures, Inline, RadioRow, SectionHeader, Text, useLargeText } from "@/components";
 import { useLanguage } from "@/locales";
 import type { Batch, Writing } from "./batch";
 import { PictureChoice } from "./PictureChoice";
@@ -20,6 +20,7 @@ export function BatchFigures({ batch: { people, gift, total } }: { batch: Batch 
       <Text variant="secondary" center>
         {t(gift ? "figures.billed" : "figures.free")}
       </Text>
+      {gift?.examplePrice && <Banner tone="attention" message={t("example.askStaff")} />}
     </>
   );
 }
@@ -27,6 +28,7 @@ export function BatchFigures({ batch: { people, gift, total } }: { batch: Batch 
 export function GiftSection({ gifts, draft, batch, change }: Writing & { gifts: GiftItem[] }) {
   const { t } = useTranslation("thanks");
   const language = useLanguage();
+  const largeText = useLargeText();
   return (
     <>
       <SectionHeader title={t("gift.title")} />
@@ -40,17 +42,19 @@ export function GiftSection({ gifts, draft, batch, change }: Writing & { gifts: 
             onSelect={() => change({ itemId: undefined })}
           />
         </Card>
-        {gifts.map(({ id, name, description, price, imageUrl }) => (
+        {gifts.map(({ id, name, description, price, examplePrice, imageUrl }) => (
           <PictureChoice
             key={id}
             label={`${name}, ${formatWon(price, language)}`}
             uri={imageUrl}
             aspectRatio={4 / 3}
+            wide={largeText}
             checked={id === draft.itemId}
             onSelect={() => change({ itemId: id })}
           >
             <Text variant="label">{name}</Text>
             <Text>{formatWon(price, language)}</Text>
+            {examplePrice && <Text variant="caption">{t("example.mark")}</Text>}
             {!!description && <Text variant="secondary">{description}</Text>}
           </PictureChoice>
         ))}

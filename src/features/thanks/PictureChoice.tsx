@@ -7,6 +7,8 @@ interface PictureChoiceProps {
   label: string;
   uri: string;
   aspectRatio: number;
+  /** Takes a whole line. */
+  wide?: boolean;
   checked: boolean;
   onSelect: () => void;
   children: ReactNode;
@@ -14,7 +16,7 @@ interface PictureChoiceProps {
 
 /** One of a radio group of pictures, with its words beneath. */
 export function PictureChoice(props: PictureChoiceProps) {
-  const { label, uri, aspectRatio, checked, onSelect, children } = props;
+  const { label, uri, aspectRatio, wide, checked, onSelect, children } = props;
   return (
     <Card
       shape="tile"
@@ -23,7 +25,7 @@ export function PictureChoice(props: PictureChoiceProps) {
       aria-checked={checked}
       selected={checked}
       onPress={onSelect}
-      style={[styles.choice, checked && styles.chosen]}
+      style={[styles.choice, wide && styles.wide, checked && styles.chosen]}
     >
       <Picture uri={uri} label="" style={[styles.picture, { aspectRatio }]} />
       <Column gap="none" style={styles.words}>
@@ -40,6 +42,7 @@ const INSET = 5;
 
 const styles = StyleSheet.create({
   choice: { flexBasis: "46%", flexGrow: 1, maxWidth: "49%", padding: INSET, gap: space.sm, borderWidth: 1.5 },
+  wide: { flexBasis: "100%", maxWidth: "100%" },
   chosen: { borderColor: color.text },
   picture: { width: "100%", borderRadius: radius.tile - INSET - 1 },
   words: { paddingHorizontal: space.sm, paddingBottom: space.sm },

@@ -43,6 +43,7 @@ export function RecipientSection({ basis, draft, batch: { people }, change }: Wr
     const chosen = new Set([...entries, ...later].map((entry) => entry.condolenceId));
     return notYetThanked(basis).filter((guest) => !chosen.has(guest.id));
   }, [basis, entries, later]);
+  const readyNames = new Set(people.ready.map((person) => person.name));
   const again = people.ready.filter((person) => person.thankedWith);
 
   const remove = (leaving: Person[]) => change({ entries: withoutPeople(entries, leaving) });
@@ -55,7 +56,7 @@ export function RecipientSection({ basis, draft, batch: { people }, change }: Wr
     <Row
       key={person.condolenceId}
       title={person.name}
-      subtitle={t("numberless.add")}
+      subtitle={t(readyNames.has(person.name) ? "numberless.namesake" : "numberless.add")}
       onPress={() => setOpen(person)}
       action={
         <IconButton

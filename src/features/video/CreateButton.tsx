@@ -1,6 +1,6 @@
 import { formatWon, getVideoPrice } from "@memorial/domain";
 import { useTranslation } from "react-i18next";
-import { Button, Text } from "@/components";
+import { Button, FooterNote } from "@/components";
 import { useLanguage } from "@/locales";
 import { useResource } from "@/services";
 import { useHallId } from "@/state";
@@ -24,9 +24,7 @@ export function CreateButton({ seconds, again, busy, onPress }: CreateButtonProp
   else if (offer?.price) facts.push(t("price.due", { price: formatWon(offer.price, language) }));
   return (
     <>
-      <Text variant="secondary" center>
-        {facts.join(" · ")}
-      </Text>
+      <FooterNote>{facts.join(" · ")}</FooterNote>
       <Button label={t(again ? "createAgain" : "create")} busy={busy} disabled={!offer} onPress={onPress} />
     </>
   );

@@ -3,7 +3,17 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { z } from "zod";
-import { ActionError, Button, FormTextField, Inline, Picture, Sheet, useSchemaForm, VideoPlayer } from "@/components";
+import {
+  ActionError,
+  Button,
+  FormTextField,
+  Pair,
+  Picture,
+  Sheet,
+  ToolButton,
+  useSchemaForm,
+  VideoPlayer,
+} from "@/components";
 import { saveArrangement, saveCaption } from "./media-queries";
 import { useRemoval } from "./use-removal";
 
@@ -66,26 +76,20 @@ export function ItemSheet({ item, items, onClose }: ItemSheetProps) {
         optional
         mostCharacters={LIMITS.captionCharacters}
       />
-      <Inline>
-        <Button
-          grow
-          compact
-          variant="secondary"
+      <Pair>
+        <ToolButton
           icon="arrow-back"
           label={t("item.earlier")}
           disabled={index === 0}
           onPress={() => setIndex(index - 1)}
         />
-        <Button
-          grow
-          compact
-          variant="secondary"
+        <ToolButton
           icon="arrow-forward"
           label={t("item.later")}
           disabled={index >= items.length - 1}
           onPress={() => setIndex(index + 1)}
         />
-      </Inline>
+      </Pair>
       <VideoPlayer uri={playing ? item.url : null} title={title} onClose={() => setPlaying(false)} />
     </Sheet>
   );

@@ -2,7 +2,7 @@ import type { MediaItem } from "@memorial/domain";
 import { StyleSheet, useWindowDimensions, View, type ScrollView } from "react-native";
 import type { AnimatedRef } from "react-native-reanimated";
 import Sortable from "react-native-sortables";
-import { Icon } from "@/components";
+import { Icon, useLargeText } from "@/components";
 import { color, radius, size, space } from "@/theme/tokens";
 import { ItemTile, UploadTile } from "./Tiles";
 import type { Upload } from "./upload-store";
@@ -22,6 +22,7 @@ const isItem = (tile: Tile): tile is MediaItem => "thumbnailUrl" in tile;
 
 export function MediaGrid({ items, uploads, faultyId, onOpen, onArrange, scrollRef }: MediaGridProps) {
   const { width } = useWindowDimensions();
+  const columns = (width < size.readable ? 3 : 5) - (useLargeText() ? 1 : 0);
   // Uploads finish in any order. Each holds its place meanwhile, so that nothing jumps.
   const tiles: Tile[] = [...items];
   for (const upload of uploads.filter(({ state }) => state !== "refused")) {
@@ -32,7 +33,7 @@ export function MediaGrid({ items, uploads, faultyId, onOpen, onArrange, scrollR
   return (
     <Sortable.Grid
       data={tiles}
-      columns={width < size.readable ? 3 : 5}
+      columns={columns}
       rowGap={space.sm}
       columnGap={space.sm}
       // With a handle, a finger anywhere else still scrolls.

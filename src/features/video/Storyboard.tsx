@@ -1,7 +1,7 @@
 import { LIMITS, sortByDateTaken, type MediaItem } from "@memorial/domain";
 import { useState, type ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Inline, SectionHeader, Text, toast } from "@/components";
+import { Pair, SectionHeader, Text, toast, ToolButton } from "@/components";
 import { useHall } from "@/state";
 import { ItemSheet } from "./ItemSheet";
 import { saveArrangement } from "./media-queries";
@@ -33,26 +33,15 @@ export function Storyboard({ items, picking, ...grid }: StoryboardProps) {
     <>
       <SectionHeader title={t("items.title")} count={items.length} />
       {editable && (
-        <Inline align="stretch">
-          <Button
-            grow
-            compact
-            variant="secondary"
-            icon="add"
-            label={t("items.add")}
-            busy={picking.pick.busy}
-            onPress={() => picking.pick.run()}
-          />
-          <Button
-            grow
-            compact
-            variant="secondary"
+        <Pair>
+          <ToolButton icon="add" label={t("items.add")} busy={picking.pick.busy} onPress={() => picking.pick.run()} />
+          <ToolButton
             icon="calendar-outline"
             label={t("items.byDate")}
             disabled={items.length < 2}
             onPress={sortByDate}
           />
-        </Inline>
+        </Pair>
       )}
       <MediaGrid
         {...grid}

@@ -8,9 +8,12 @@ import { formatRunningTime } from "./running-time";
 import { useUploadProgress, type Upload } from "./upload-store";
 import { dropUploads } from "./uploader";
 
+// Tags share a small picture, and must leave it in view.
+const MOST_TAG_SCALE = 1.4;
+
 const Tag = ({ children }: { children: ReactNode }) => (
   <View style={styles.tag}>
-    <Text variant="caption" strong tone="onDark">
+    <Text variant="caption" maxFontSizeMultiplier={MOST_TAG_SCALE} strong tone="onDark">
       {children}
     </Text>
   </View>
@@ -39,7 +42,7 @@ export function ItemTile({ item, place, atFault, onPress }: ItemTileProps) {
         )}
         {!!item.caption && (
           <View style={[styles.tag, styles.caption]}>
-            <Text variant="caption" tone="onDark" numberOfLines={1}>
+            <Text variant="caption" maxFontSizeMultiplier={MOST_TAG_SCALE} tone="onDark" numberOfLines={1}>
               {item.caption}
             </Text>
           </View>
@@ -73,7 +76,7 @@ export function UploadTile({ upload }: { upload: Upload }) {
         />
       </Touchable>
       <View style={styles.status}>
-        <Text variant="caption" strong center>
+        <Text variant="caption" maxFontSizeMultiplier={MOST_TAG_SCALE} strong center>
           {status}
         </Text>
         <ProgressBar value={progress} label={media.name} />

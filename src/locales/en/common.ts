@@ -51,7 +51,7 @@ export default {
     dismiss: "Discard change",
     notKept: "This device is out of space. Keep the app open until your changes are sent.",
   },
-  trial: "This is a trial. Texts are not really sent.",
+  trial: "Trial mode: texts are not really sent.",
   archived: "This hall is archived and read-only.",
   hallGone: { title: "This hall can't be opened", message: "You don't have access to it, or the link is wrong." },
   toStart: "Go to the start",

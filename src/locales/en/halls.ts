@@ -168,6 +168,8 @@ export default {
       sent: "Not opened yet",
       failed: "Text failed",
     },
+    unnamed: "The others see only your phone number.",
+    giveName: "Add my name",
     askChief: "The chief mourner can invite other relatives.",
     noStaff: "No admin is in charge now",
     noStaffHelp: "Please ask the funeral home.",

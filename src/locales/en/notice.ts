@@ -18,6 +18,7 @@ export default {
     wishes: "What to decline",
     link: "The public page",
   },
+  shortcuts: { title: "Go to", schedule: "Schedule", mourners: "Mourners", accounts: "Accounts", message: "Message" },
   fields: {
     deceasedName: "Deceased's name",
     title: "Title",

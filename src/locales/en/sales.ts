@@ -13,7 +13,9 @@ export default {
   kind: { video: "Video", gifts: "Gifts", monitor: "Monitor" },
   settlement: { open: "Open", settled: "Settled", refunded: "Refunded" },
   notBilled: "Not billed",
-  refundNote: "This only takes it off the bill. To stop the parcel, cancel it in the Delivery Tracker.",
+  refundDue: "Refund due",
+  refundNote: "This takes it off the bill.",
+  refundCancels: "It has not shipped, so this also cancels the order for good.",
   empty: { title: "No sales in these days", message: "Try other dates." },
   prices: {
     title: "Prices",

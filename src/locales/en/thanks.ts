@@ -28,6 +28,7 @@ export default {
     title: "No number yet",
     message: "Add a number to include someone. Those without one are left out.",
     add: "Tap to add a number",
+    namesake: "A recipient has the same name. Remove this one if it is the same person.",
     remove: "Remove {{name}}",
     clear: "Remove all",
   },
@@ -78,6 +79,7 @@ export default {
   },
   confirm: {
     open: "Confirm",
+    nobody: "Add a recipient first.",
     check: "Check “{{field}}”.",
     title: "Send to {{count}} people?",
     title_one: "Send to 1 person?",
@@ -91,6 +93,14 @@ export default {
     sent: "Thanks sent to {{count}} people.",
     sent_one: "Thanks sent to 1 person.",
     sentWithRest: "Sent to {{count}}. The other {{rest}} are waiting in Thanks & Gifts.",
+  },
+  example: {
+    mark: "Example price",
+    onSale_one: "{{count}} gift is on sale at an example price.",
+    onSale: "{{count}} gifts are on sale at example prices.",
+    open: "Set prices",
+    howTo: "An order is billed at the example price. Open each gift and save its price, or take it off sale.",
+    askStaff: "The funeral home has not confirmed this example price. Ask the staff before you order.",
   },
   catalogue: {
     title: "Gift catalogue",

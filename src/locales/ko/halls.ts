@@ -43,7 +43,7 @@ export default {
   home: {
     title: "추모관",
     portrait: "{{name}} 님의 영정",
-    deliveries: "배송 조회",
+    deliveries: "배송 현황",
     delivered: "{{gifts}}건 중 {{giftsDelivered}}건 배송 완료",
     keepsake: "기록 간직하기",
   },
@@ -160,6 +160,8 @@ export default {
       sent: "접속 전",
       failed: "문자 실패",
     },
+    unnamed: "지금은 다른 가족에게 전화번호로만 표시됩니다.",
+    giveName: "내 이름 넣기",
     askChief: "다른 가족은 대표 상주가 초대할 수 있습니다.",
     noStaff: "지금은 담당 직원이 없습니다",
     noStaffHelp: "장례식장에 문의해 주세요.",

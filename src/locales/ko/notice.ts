@@ -15,6 +15,7 @@ export default {
     wishes: "정중히 사양할 것",
     link: "게시 관리",
   },
+  shortcuts: { title: "바로 가기", schedule: "일정", mourners: "상주", accounts: "계좌", message: "말씀" },
   fields: {
     deceasedName: "고인 성함",
     title: "직분이나 세례명",

@@ -10,7 +10,9 @@ export default {
   kind: { video: "추모 영상", gifts: "답례품", monitor: "모니터" },
   settlement: { open: "미정산", settled: "정산 완료", refunded: "환불" },
   notBilled: "청구 안 함",
-  refundNote: "청구에서만 빠집니다. 배송을 멈추려면 배송 현황에서 주문을 취소해 주세요.",
+  refundDue: "환불 필요",
+  refundNote: "청구에서 빠집니다.",
+  refundCancels: "아직 발송 전이므로 주문도 함께 취소됩니다. 되돌릴 수 없습니다.",
   empty: { title: "이 기간에는 매출이 없습니다", message: "기간을 바꿔 보세요." },
   prices: {
     title: "가격 설정",

@@ -20,6 +20,7 @@ export default {
     title: "번호가 없는 분",
     message: "번호를 넣으면 받는 분에 들어갑니다. 넣지 않은 분은 빼고 보냅니다.",
     add: "눌러서 번호 넣기",
+    namesake: "받는 분에 같은 이름이 있습니다. 같은 분이면 빼 주세요.",
     remove: "{{name}} 님 빼기",
     clear: "모두 빼기",
   },
@@ -48,7 +49,7 @@ export default {
     senderHint: "비워 두면 ‘유가족 일동’으로 보냅니다.",
   },
   preview: {
-    title: "미리 보기",
+    title: "미리보기",
     card: "감사장",
     text: "문자",
     changed: "다음 글자는 문자에서 바뀌거나 빠집니다. 감사장에는 그대로 보입니다: {{characters}}",
@@ -69,6 +70,7 @@ export default {
   },
   confirm: {
     open: "확인하고 보내기",
+    nobody: "받는 분을 먼저 넣어 주세요.",
     check: "‘{{field}}’ 칸을 확인해 주세요.",
     title: "{{count}}명에게 보낼까요?",
     send: "보내기",
@@ -79,6 +81,13 @@ export default {
     leftOut: "번호가 없거나 맞지 않는 {{count}}명은 빼고 보냅니다",
     sent: "{{count}}명에게 감사 인사를 보냈습니다.",
     sentWithRest: "{{count}}명에게 보냈습니다. 남은 {{rest}}명은 답례 화면에 있습니다.",
+  },
+  example: {
+    mark: "예시 가격",
+    onSale: "답례품 {{count}}종이 예시 가격으로 판매 중입니다.",
+    open: "가격 정하기",
+    howTo: "예시 가격도 주문하면 그대로 청구됩니다. 답례품을 눌러 가격을 저장하거나 판매를 꺼 주세요.",
+    askStaff: "장례식장에서 아직 확정하지 않은 예시 가격입니다. 주문 전에 직원에게 확인해 주세요.",
   },
   catalogue: {
     title: "답례품 목록",

@@ -1,8 +1,20 @@
 import { inviteMember, listMembers, type Member } from "@memorial/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Card, Column, QueryView, Row, Screen, SectionHeader, StatusPill, Text, toast } from "@/components";
-import { InviteSheet, personLines } from "@/features/settings";
+import {
+  Banner,
+  Button,
+  Card,
+  Inline,
+  QueryView,
+  Row,
+  Screen,
+  SectionHeader,
+  StatusPill,
+  Text,
+  toast,
+} from "@/components";
+import { InviteSheet, NameSheet, personLines } from "@/features/settings";
 import { useAction, useList } from "@/services";
 import { useHall, useHallId, useUser } from "@/state";
 import { ChiefSheet } from "./ChiefSheet";
@@ -13,14 +25,14 @@ function Marks({ member, asFamily }: { member: Member; asFamily: boolean }) {
   const { t } = useTranslation(["halls", "settings"]);
   const awaited = member.role === "family" && !member.hasOpened && member.invitation;
   return (
-    <Column gap="xs" align="flex-end">
+    <Inline wrap gap="xs">
       {asFamily && member.isChief && <StatusPill label={t("members.chief")} />}
       {!asFamily && member.inCharge && <StatusPill label={t("members.inCharge")} />}
       {awaited && (
         <StatusPill tone={awaited === "failed" ? "bad" : "progress"} label={t(`members.invitation.${awaited}`)} />
       )}
       {member.signInLocked && <StatusPill tone="bad" label={t("settings:locked")} />}
-    </Column>
+    </Inline>
   );
 }
 
@@ -48,15 +60,15 @@ function InviteRelativeSheet({ onClose }: { onClose: () => void }) {
 export function MembersScreen() {
   const { t } = useTranslation("halls");
   const { id, hall, may } = useHall();
-  const myId = useUser()?.id;
+  const user = useUser();
   const members = useList(listMembers, { params: { id } }, { scope: [id, "members"], offline: true, staleTime: 0 });
-  const [sheet, setSheet] = useState<"invite" | "chief" | "share" | "handOver" | null>(null);
+  const [sheet, setSheet] = useState<"invite" | "chief" | "share" | "handOver" | "name" | null>(null);
   const [chosenId, setChosenId] = useState<string | null>(null);
   const onClose = () => setSheet(null);
 
   const family = members.items.filter((member) => member.isFamily);
   const staff = members.items.filter((member) => member.role === "admin");
-  const me = members.items.find((member) => member.userId === myId);
+  const me = members.items.find((member) => member.userId === user?.id);
   const chosen = members.items.find((member) => member.userId === chosenId);
   const choices = (member: Member) => (hall && me ? choicesFor(member, me, hall) : []);
 
@@ -67,9 +79,10 @@ export function MembersScreen() {
         key={member.userId}
         title={member === me ? t("members.me", { name: title }) : title}
         subtitle={subtitle}
-        trailing={<Marks member={member} asFamily={asFamily} />}
         onPress={choices(member).length > 0 ? () => setChosenId(member.userId) : undefined}
-      />
+      >
+        <Marks member={member} asFamily={asFamily} />
+      </Row>
     );
   };
 
@@ -86,6 +99,12 @@ export function MembersScreen() {
       <QueryView query={members}>
         {() => (
           <>
+            {user && !user.name && (
+              <Banner
+                message={t("members.unnamed")}
+                actions={[{ label: t("members.giveName"), onPress: () => setSheet("name") }]}
+              />
+            )}
             <SectionHeader title={t("members.family")} count={family.length} />
             <Card rows>{family.map(rowOf(true))}</Card>
             {hall?.standing === "relative" && <Text variant="secondary">{t("members.askChief")}</Text>}
@@ -108,6 +127,7 @@ export function MembersScreen() {
         )}
       </QueryView>
       {sheet === "invite" && <InviteRelativeSheet onClose={onClose} />}
+      {sheet === "name" && user && <NameSheet user={user} onClose={onClose} />}
       {sheet === "chief" && <ChiefSheet onClose={onClose} />}
       {sheet === "share" && <ShareSheet staffIds={staff.map((member) => member.userId)} onClose={onClose} />}
       {sheet === "handOver" && <HandOverSheet onClose={onClose} />}

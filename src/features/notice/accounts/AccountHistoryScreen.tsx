@@ -1,11 +1,21 @@
-import { describeAccount, formatInstant, listAccountChanges, type AccountChange } from "@memorial/domain";
+import {
+  describeAccount,
+  formatInstant,
+  listAccountChanges,
+  type AccountChange,
+  type AccountFields,
+} from "@memorial/domain";
 import { useTranslation } from "react-i18next";
 import { Button, Card, QueryView, Screen, Text, Timeline, type TimelineEntry } from "@/components";
 import { useLanguage } from "@/locales";
 import { useList } from "@/services";
 import { useHallId } from "@/state";
+import { spacedNumber } from "./AccountInLargeType";
 
 const TONES = { added: "good", changed: "attention", removed: "bad" } as const;
+
+/** The number in the groups that the notice shows, so that two can be compared by eye. */
+const inGroups = (account: AccountFields) => describeAccount({ ...account, number: spacedNumber(account.number) });
 
 export function AccountHistoryScreen() {
   const { t } = useTranslation("notice");
@@ -21,8 +31,8 @@ export function AccountHistoryScreen() {
       tone: TONES[kind],
       detail: (
         <>
-          {after && <Text>{describeAccount(after)}</Text>}
-          {before && <Text variant="secondary">{t("history.before", { account: describeAccount(before) })}</Text>}
+          {after && <Text>{inGroups(after)}</Text>}
+          {before && <Text variant="secondary">{t("history.before", { account: inGroups(before) })}</Text>}
         </>
       ),
     };

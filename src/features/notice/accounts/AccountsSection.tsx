@@ -2,7 +2,7 @@ import { bankNameOf, LIMITS, type Account } from "@memorial/domain";
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Banner, Button, Card, Inline, Row, Text } from "@/components";
+import { Banner, Card, Pair, Row, Text, ToolButton } from "@/components";
 import { EditorSection, useEditor } from "../editor";
 import { spacedNumber } from "./AccountInLargeType";
 import { AccountSheet } from "./AccountSheet";
@@ -17,6 +17,7 @@ export function AccountsSection() {
   return (
     <>
       <EditorSection
+        landmark="accounts"
         title={t("fields.accounts")}
         count={`${accounts.length} / ${LIMITS.accounts}`}
         fields={["accounts"]}
@@ -33,27 +34,16 @@ export function AccountsSection() {
           />
         ))}
       </Card>
-      <Inline align="stretch">
+      <Pair>
         {!readOnly && (
-          <Button
-            grow
-            compact
-            variant="secondary"
-            icon="add"
-            label={t("accounts.add")}
-            disabled={isFull}
-            onPress={() => setSheet({})}
-          />
+          <ToolButton icon="add" label={t("accounts.add")} disabled={isFull} onPress={() => setSheet({})} />
         )}
-        <Button
-          grow
-          compact
-          variant="secondary"
+        <ToolButton
           icon="time-outline"
           label={t("history.open")}
           onPress={() => router.push(`/hall/${notice.hallId}/account-history`)}
         />
-      </Inline>
+      </Pair>
       {isFull && !readOnly && (
         <Text variant="secondary" center>
           {t("accounts.full", { most: LIMITS.accounts })}

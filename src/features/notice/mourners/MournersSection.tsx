@@ -1,7 +1,7 @@
-import { formatPhone, groupMourners, LIMITS, orderAfterMove, type Mourner } from "@memorial/domain";
+import { formatPhone, groupMourners, LIMITS, orderAfterMove, RELATIONS, type Mourner } from "@memorial/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Card, IconButton, Inline, Row, Text } from "@/components";
+import { Card, IconButton, Pair, Row, Text, ToolButton } from "@/components";
 import { EditorSection, useEditor } from "../editor";
 import { MournerSheet } from "./MournerSheet";
 
@@ -26,16 +26,23 @@ export function MournersSection() {
   const [ordering, setOrdering] = useState(false);
   const mourners = groupMourners(notice.mourners).flatMap((group) => group.mourners);
 
+  function inWords(relation: string) {
+    const usual = RELATIONS.find((known) => known === relation);
+    return usual ? t(`relations.${usual}`) : relation;
+  }
+
   return (
     <>
-      <EditorSection title={t("fields.mourners")} count={mourners.length} fields={["mourners"]} />
+      <EditorSection landmark="mourners" title={t("fields.mourners")} count={mourners.length} fields={["mourners"]} />
       <Card rows={mourners.length > 0} testID="mourners">
         {mourners.length === 0 && <Text tone="secondary">{t("mourners.none")}</Text>}
         {mourners.map((mourner) => (
           <Row
             key={mourner.id}
             title={mourner.name}
-            subtitle={[mourner.relation, mourner.phone && formatPhone(mourner.phone)].filter(Boolean).join(" · ")}
+            subtitle={[inWords(mourner.relation), mourner.phone && formatPhone(mourner.phone)]
+              .filter(Boolean)
+              .join(" · ")}
             onPress={readOnly || ordering ? undefined : () => setSheet({ mourner })}
             action={
               ordering && (
@@ -49,27 +56,21 @@ export function MournersSection() {
         ))}
       </Card>
       {!readOnly && (
-        <Inline align="stretch">
-          <Button
-            grow
-            compact
-            variant="secondary"
+        <Pair>
+          <ToolButton
             icon="add"
             label={t("mourners.add")}
             disabled={mourners.length >= LIMITS.mourners}
             onPress={() => setSheet({})}
           />
           {(ordering || mourners.length > 1) && (
-            <Button
-              grow
-              compact
-              variant="secondary"
+            <ToolButton
               icon={ordering ? "checkmark" : "swap-vertical"}
               label={t(ordering ? "common:done" : "mourners.reorder")}
               onPress={() => setOrdering(!ordering)}
             />
           )}
-        </Inline>
+        </Pair>
       )}
       {sheet && <MournerSheet mourner={sheet.mourner} onClose={() => setSheet(null)} />}
     </>

@@ -2,7 +2,7 @@ import { LIMITS, removePortrait, uploadPortrait } from "@memorial/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { ActionError, Button, Column, confirm, Inline, Picture, Text } from "@/components";
+import { ActionError, Button, Column, confirm, Inline, Picture, Text, useLargeText } from "@/components";
 import { shrinkPhoto } from "@/platform/media-picker";
 import type { Crop, Photo } from "@/platform/media-picker.types";
 import { pickPhoto, upload, useAction, useTask, type PickedFile } from "@/services";
@@ -16,6 +16,7 @@ const LONG_SIDE_TO_CROP = 4096;
 const cutOut = (photo: Photo, crop: Crop) => shrinkPhoto(photo, LIMITS.portraitPixels.height, crop);
 
 export function PortraitField() {
+  const largeText = useLargeText();
   const { t } = useTranslation(["notice", "common"]);
   const { notice, readOnly } = useEditor();
   const [photo, setPhoto] = useState<Photo | null>(null);
@@ -44,14 +45,14 @@ export function PortraitField() {
 
   return (
     <>
-      <Inline gap="lg">
+      <Inline wrap gap="lg">
         <Picture
           uri={notice.portraitUrl}
           label={t("portrait.title")}
           placeholder="person-outline"
           style={styles.portrait}
         />
-        <Column gap="sm" grow>
+        <Column gap="sm" style={{ flexGrow: 1, flexBasis: largeText ? "100%" : "40%" }}>
           <Text variant="secondary" strong>
             {t("portrait.title")}
           </Text>

@@ -14,6 +14,7 @@ export function ScheduleSection() {
   return (
     <>
       <EditorSection
+        landmark="schedule"
         title={t("sections.schedule")}
         fields={["roomState", "room", "startDate", "endDate", "encoffining", "departure", "restingPlace", "schedule"]}
       />
