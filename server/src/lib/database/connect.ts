@@ -41,7 +41,7 @@ export function connectDatabase(url: string, log: Logger): { db: Database; pool:
     types: answerShapedTypes(),
     // A write is acknowledged only once it is on disk, whatever the cluster's own default. JIT only slows short queries.
     // A funeral's rows are in memory and too new for statistics, so reading them in an index's order beats sorting them.
-    options: "-c synchronous_commit=on -c jit=off -c random_page_cost=1.1",
+    options: "-c synchronous_commit=on -c jit=off -c random_page_cost=1",
   });
   // Unheard, a connection lost to a database restart would end the process.
   pool.on("error", (err) => pool.ending || log.warn({ err }, "database connection lost"));
