@@ -70,13 +70,15 @@ export function startWorker(ctx: Context, queues: Queue[]): { stop(): Promise<vo
       fetching.add(taking);
     }
 
-    const poll = setInterval(wake, POLL_MS);
-    const unsubscribe = ctx.events.onQueued(queue.name, wake);
-    stopping.signal.addEventListener("abort", () => {
-      clearInterval(poll);
-      unsubscribe();
-    });
+    stopping.signal.addEventListener("abort", ctx.events.onQueued(queue.name, wake));
     wake();
+    return wake;
+  }
+
+  /** One question for all queues, since nearly always none has anything. */
+  async function wakeDueQueues() {
+    const due = "select distinct name from pgboss.job where state < 'active' and start_after < now()";
+    for (const { name } of (await ctx.pool.query<{ name: string }>(due)).rows) wakers.get(name)?.();
   }
 
   async function beat() {
@@ -89,10 +91,12 @@ export function startWorker(ctx: Context, queues: Queue[]): { stop(): Promise<vo
   }
 
   const heartbeat = setInterval(() => void beat().catch(warn), HEARTBEAT_MS);
-  queues.forEach(work);
+  const wakers = new Map(queues.map((queue) => [queue.name, work(queue)]));
+  const poll = setInterval(() => void wakeDueQueues().catch(warn), POLL_MS);
   return {
     async stop() {
       stopping.abort();
+      clearInterval(poll);
       await Promise.all(fetching);
       await Promise.all(running.values());
       clearInterval(heartbeat);
