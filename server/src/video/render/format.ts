@@ -24,9 +24,13 @@ export const bytesOf = ({ width, height }: Size): number => (width * height * 3)
 
 export const RAW_FRAMES = options(`-f rawvideo -pix_fmt yuv420p -s ${FRAME.width}x${FRAME.height} -r ${FPS}`);
 
-/** The same for every segment, so that they can be joined without encoding again. */
+/**
+ * The same for every segment, so that they can be joined without encoding again. A segment is a few seconds of one shot,
+ * so x264 is spared its search for cuts and for a pattern of B-frames. The benchmark gives melt the same settings.
+ */
 export const ENCODER = options(`
-  -c:v libx264 -preset veryfast -crf 23 -g 250 -bf 3 -x264-params stitchable=1 -pix_fmt yuv420p -r ${FPS}
+  -c:v libx264 -preset veryfast -crf 23 -g 250 -bf 3 -x264-params stitchable=1:b-adapt=0:scenecut=0
+  -pix_fmt yuv420p -r ${FPS}
   -color_range tv -colorspace bt709 -color_primaries bt709 -color_trc bt709 -chroma_sample_location left
   -video_track_timescale 15360 -map_metadata -1 -map_chapters -1 -f mp4`);
 

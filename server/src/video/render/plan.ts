@@ -4,7 +4,7 @@ import type { ClipFacts } from "../../lib/database/tables/video";
 import { FADE_FRAMES, FPS } from "./format";
 
 /** Raise it when the same plan should give other pixels or sound, so that cached pieces are left behind. */
-const RENDERER_VERSION = 3;
+const RENDERER_VERSION = 4;
 
 /** A clip's caption leaves after this, so that mending it encodes seconds and not the whole clip again. */
 export const CLIP_CAPTION_FRAMES = 5 * FPS;
