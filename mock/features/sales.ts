@@ -4,6 +4,8 @@ import {
   getAddOnPrices,
   getHallCharges,
   getSales,
+  getSalesTotals,
+  listHallSales,
   listSales,
   refusalToSettle,
   reportSales,
@@ -45,6 +47,11 @@ function salesInRange({ store, person, query }: SignedInCall & Pick<InputOf<type
   return { period, sales: sales.sort((one, other) => other.seq - one.seq) };
 }
 
+function reportFor(call: Parameters<typeof salesInRange>[0]) {
+  const { period, sales } = salesInRange(call);
+  return reportSales(period, sales);
+}
+
 function settle({ hall, params, body }: HallCall & InputOf<typeof settleOrder | typeof settleAddOn>) {
   const sale = byId([...hall.orders, ...hall.addOns], params.id);
   refuseIf(refusalToSettle(sale, body.settlement));
@@ -53,9 +60,17 @@ function settle({ hall, params, body }: HallCall & InputOf<typeof settleOrder | 
 }
 
 export const salesRoutes = [
-  route(getSales, "admin", (call) => {
-    const { period, sales } = salesInRange(call);
-    return reportSales(period, sales);
+  route(getSales, "admin", reportFor),
+  route(getSalesTotals, "admin", reportFor),
+  route(listHallSales, "admin", (call) => {
+    const halls = reportFor(call).halls.map((sales) => ({
+      ...sales,
+      seq: byId(call.store.hallsOf(call.person), sales.hallId).seq,
+    }));
+    return page(
+      halls.sort((one, other) => other.seq - one.seq),
+      call.query,
+    );
   }),
   route(listSales, "admin", (call) =>
     page(

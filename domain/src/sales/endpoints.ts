@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { endpoint, idSchema, listOf, listQuerySchema, priceSchema } from "../common";
 import { chargesSchema, settlementSchema } from "./billing";
-import { saleSchema, salesReportSchema } from "./report";
+import { hallSalesSchema, saleSchema, salesReportSchema, salesTotalsSchema } from "./report";
 
 const range = { from: z.iso.date().optional(), to: z.iso.date().optional() };
 const settlementBody = z.object({ settlement: settlementSchema });
@@ -15,6 +15,22 @@ export const getSales = endpoint({
   summary: "What the caller's halls were billed between two days in Seoul, in all and for each hall",
   query: z.object(range),
   response: salesReportSchema,
+});
+
+export const getSalesTotals = endpoint({
+  method: "GET",
+  path: "/sales/totals",
+  summary: "The totals of `GET /sales` alone",
+  query: z.object(range),
+  response: salesTotalsSchema,
+});
+
+export const listHallSales = endpoint({
+  method: "GET",
+  path: "/sales/halls",
+  summary: "The halls of `GET /sales` in pages, newest first",
+  query: listQuerySchema.extend(range),
+  response: listOf(hallSalesSchema),
 });
 
 export const listSales = endpoint({

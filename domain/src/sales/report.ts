@@ -18,11 +18,12 @@ export const saleSchema = z.object({
 });
 export type Sale = z.infer<typeof saleSchema>;
 
-export const salesReportSchema = chargesSchema.extend({
-  from: z.string(),
-  to: z.string(),
-  halls: z.array(chargesSchema.extend({ hallId: z.string(), deceasedName: z.string(), room: z.string() })),
-});
+export const salesTotalsSchema = chargesSchema.extend({ from: z.string(), to: z.string() });
+
+export const hallSalesSchema = chargesSchema.extend({ hallId: z.string(), deceasedName: z.string(), room: z.string() });
+export type HallSales = z.infer<typeof hallSalesSchema>;
+
+export const salesReportSchema = salesTotalsSchema.extend({ halls: z.array(hallSalesSchema) });
 export type SalesReport = z.infer<typeof salesReportSchema>;
 
 /** Whole days in Seoul, both included. Left out, the range is the month so far. */

@@ -58,6 +58,33 @@ export async function salesGroups(db: Database, condition: RawBuilder<boolean>) 
   ];
 }
 
+/** The same sums, for all halls together. */
+export function salesTotals(db: Database, condition: RawBuilder<boolean>) {
+  const gifts = db
+    .selectFrom("giftTallies as sales")
+    .where(condition)
+    .select([
+      sql<SaleKind>`'gifts'::text`.as("kind"),
+      sql<OrderStatus | null>`status`.as("status"),
+      "settlement",
+      sql<number>`sum(count)`.as("count"),
+      sql<number>`sum(sum::float8)`.as("sum"),
+    ])
+    .groupBy(["status", "settlement"]);
+  const addOns = db
+    .selectFrom("addOnSales as sales")
+    .where(condition)
+    .select([
+      "kind",
+      sql<null>`null`.as("status"),
+      "settlement",
+      sql<number>`count(*)`.as("count"),
+      sql<number>`sum(price::float8)`.as("sum"),
+    ])
+    .groupBy(["kind", "settlement"]);
+  return gifts.unionAll(addOns).execute();
+}
+
 /** The halls that have any such sale, as `selling`. */
 export const sellingHalls = (db: Database, condition: RawBuilder<boolean>) =>
   db

@@ -6,11 +6,11 @@ import {
   getAddOnPrices,
   getHallCharges,
   getSales,
-  groupBy,
+  getSalesTotals,
+  listHallSales,
   listSales,
   pageOf,
   refusalToSettle,
-  reportSales,
   salesPeriod,
   setAddOnPrices,
   settleAddOn,
@@ -20,32 +20,9 @@ import {
 import { sql } from "kysely";
 import { lockOrder, withdraw } from "../deliveries";
 import { publish } from "../lib/events";
-import { route, type HandlerContext, type UserContext } from "../lib/http";
-import { ledger, salesGroups, salesRows, sellingHalls } from "./ledger";
-
-type Period = ReturnType<typeof salesPeriod>;
-
-const isWithin = ({ since, before }: Period) =>
-  sql<boolean>`sales.created_at >= ${since} and sales.created_at < ${before}`;
-
-const ownHallIds = ({ db, actor }: UserContext) =>
-  db.selectFrom("hallMembers").where("userId", "=", actor.userId).where("role", "=", "admin").select("hallId");
-
-/** The sums and the halls are read side by side, and joined here: joining every tally takes twice as long. */
-async function ownGroups(ctx: UserContext, period: Period) {
-  const [groups, halls] = await Promise.all([
-    salesGroups(ctx.db, isWithin(period)),
-    ctx.db
-      .selectFrom(sellingHalls(ctx.db, isWithin(period)))
-      .innerJoin("halls", "halls.id", "selling.hallId")
-      .where("halls.id", "in", ownHallIds(ctx))
-      .select(["halls.id", "deceasedName", "room"])
-      .orderBy("halls.seq", "desc")
-      .execute(),
-  ]);
-  const byHall = groupBy(groups, (group) => group.hallId);
-  return halls.flatMap(({ id, ...hall }) => byHall.get(id)?.map((group) => Object.assign(group, hall)) ?? []);
-}
+import { route, type HandlerContext } from "../lib/http";
+import { ledger, salesGroups, salesRows } from "./ledger";
+import { isWithin, ownHallIds, readHallSales, readReport, readTotals } from "./report";
 
 async function settle(
   ctx: HandlerContext<typeof settleOrder | typeof settleAddOn, "sales.settle">,
@@ -62,10 +39,9 @@ async function settle(
 }
 
 export const salesRoutes = [
-  route(getSales, "admin", async (ctx) => {
-    const period = salesPeriod(ctx.query, ctx.clock.now());
-    return reportSales(period, await ownGroups(ctx, period));
-  }),
+  route(getSales, "admin", (ctx) => readReport(ctx, salesPeriod(ctx.query, ctx.clock.now()))),
+  route(getSalesTotals, "admin", (ctx) => readTotals(ctx, salesPeriod(ctx.query, ctx.clock.now()))),
+  route(listHallSales, "admin", (ctx) => readHallSales(ctx, salesPeriod(ctx.query, ctx.clock.now()), ctx.query)),
 
   route(listSales, "admin", async (ctx) => {
     const { hallId, cursor, limit } = ctx.query;

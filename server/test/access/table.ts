@@ -86,6 +86,8 @@ export const ROUTES: Record<string, keyof typeof AUDIENCES> = {
   "PUT /funeral-home": "admins",
   "GET /staff": "admins",
   "GET /sales": "admins",
+  "GET /sales/totals": "admins",
+  "GET /sales/halls": "admins",
   "GET /sales/orders": "admins",
   "GET /prices": "admins",
   "PUT /prices": "admins",

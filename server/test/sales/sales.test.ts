@@ -84,6 +84,27 @@ test("the list pages through orders and add-ons together, of the caller's halls 
   expect(kinds).toEqual(["gifts", "monitor", "gifts", "gifts", "gifts"]);
 });
 
+test("the totals and the pages of halls add up to the whole report, without another admin's", async () => {
+  const funeral = await server.newHall();
+  const { admin } = funeral;
+  await sendGifts(funeral, 3);
+  await (
+    await pairDisplay(funeral)
+  )();
+  await sendGifts(await server.newHall(), 2);
+  for (const count of [1, 4]) await sendGifts(await server.newHall({}, admin), count);
+  await admin.post(`/orders/${(await admin.get("/sales/orders")).body.items[0].id}/settlement`, {
+    settlement: "refunded",
+  });
+
+  const { halls, ...totals } = (await admin.get("/sales")).body;
+  expect(totals).toMatchObject({ gifts: { count: 7 }, monitor: { count: 1 } });
+  expect((await admin.get("/sales/totals")).body).toEqual(totals);
+  const first = (await admin.get("/sales/halls?limit=2")).body;
+  const rest = (await admin.get(`/sales/halls?limit=2&cursor=${first.nextCursor}`)).body;
+  expect([first.items, rest]).toEqual([halls.slice(0, 2), { items: [halls[2]], nextCursor: null }]);
+});
+
 test("a day runs from midnight to midnight in Seoul", async () => {
   const day = addDays(seoulDay(new Date()), 1);
   const funeral = await server.newHall();

@@ -1,4 +1,4 @@
-import { getSales, listSales, reportSales, settleAddOn, wholeList } from "@memorial/domain";
+import { getSalesTotals, listHallSales, listSales, reportSales, settleAddOn, wholeList } from "@memorial/domain";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { renderScreen } from "@/test";
 import { SalesScreen } from ".";
@@ -17,7 +17,8 @@ test("a video sale is shown under its hall, and settled from the order list", as
   const app = await renderScreen(<SalesScreen />, {
     as: "admin",
     answers: [
-      [getSales, report],
+      [getSalesTotals, report],
+      [listHallSales, wholeList(report.halls)],
       [listSales, wholeList([sale])],
       [settleAddOn, sale],
     ],

@@ -1,4 +1,12 @@
-import { formatWon, getSales, listSales, salesPeriod, type Sale, type SalesReport } from "@memorial/domain";
+import {
+  formatWon,
+  getSalesTotals,
+  listHallSales,
+  listSales,
+  salesPeriod,
+  type HallSales,
+  type Sale,
+} from "@memorial/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Column, DateField, ListScreen, Pair, Segmented, Text } from "@/components";
@@ -8,7 +16,7 @@ import { ChargeFigures } from "./ChargeFigures";
 import { PricesSheet } from "./PricesSheet";
 import { SaleRow, SettlementSheet } from "./SaleRow";
 
-type Entry = Sale | SalesReport["halls"][number];
+type Entry = Sale | HallSales;
 
 const READING = { scope: "sales", keepPrevious: true, refetchInterval: 30_000 };
 
@@ -16,11 +24,12 @@ export function SalesScreen() {
   const { t } = useTranslation(["sales", "common"]);
   const language = useLanguage();
   // Until a date is chosen the server decides, so a screen left open overnight takes in the new day.
-  const [chosen, choose] = useState<Pick<SalesReport, "from" | "to">>();
+  const [chosen, choose] = useState<{ from: string; to: string }>();
   const [view, setView] = useState<"halls" | "orders">("halls");
   const [openSale, setOpenSale] = useState<Sale>();
   const [pricing, setPricing] = useState(false);
-  const report = useResource(getSales, { query: chosen ?? {} }, READING);
+  const report = useResource(getSalesTotals, { query: chosen ?? {} }, READING);
+  const halls = useList(listHallSales, { query: chosen ?? {} }, { ...READING, enabled: view === "halls" });
   const orders = useList(listSales, { query: chosen ?? {} }, { ...READING, enabled: view === "orders" });
 
   const range = chosen ?? report.data ?? salesPeriod({}, new Date());
@@ -33,8 +42,8 @@ export function SalesScreen() {
       <ListScreen<Entry>
         title={t("title")}
         actions={[{ icon: "pricetag-outline", label: t("prices.title"), onPress: () => setPricing(true) }]}
-        query={view === "halls" ? report : orders}
-        items={view === "halls" ? (report.data?.halls ?? []) : orders.items}
+        query={view === "halls" ? halls : orders}
+        items={view === "halls" ? halls.items : orders.items}
         onRefresh={() => refresh("sales")}
         keyExtractor={(entry) => ("id" in entry ? entry.id : entry.hallId)}
         getItemType={(entry) => ("id" in entry ? "sale" : "hall")}
