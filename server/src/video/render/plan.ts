@@ -6,8 +6,6 @@ import { FADE_FRAMES, FPS } from "./format";
 /** Raise it when the same plan should give other pixels or sound, so that cached pieces are left behind. */
 const RENDERER_VERSION = 4;
 
-/** A clip's caption leaves after this, so that mending it encodes seconds and not the whole clip again. */
-export const CLIP_CAPTION_FRAMES = 5 * FPS;
 // Clips are cut into runs of about this length, which spread over the cores and let other halls in between.
 const RUN_FRAMES = 5 * FPS;
 
@@ -85,16 +83,31 @@ function shotOf({ file, caption, clip }: FilmItem): Shot {
   return clip ? { type: "clip", file, clip, caption, frames } : { type: "photo", file, caption, frames };
 }
 
+/**
+ * The frames in which a caption shows. It reaches only halfway into a cross-fade, so that two never overlap. On a long
+ * clip it keeps to the first run, so that mending it encodes one piece again.
+ */
+export function captionSpanOf({ frames }: Shot): { from: number; to: number } {
+  if (frames >= RUN_FRAMES + FADE_FRAMES) return { from: FADE_FRAMES, to: RUN_FRAMES };
+  return { from: FADE_FRAMES / 2, to: frames - FADE_FRAMES / 2 };
+}
+
+/** A shot less the caption that these frames don't show, which then has no part in the segment's name. */
+function seenIn(shot: Shot, start: number, end: number): Shot {
+  const { from, to } = captionSpanOf(shot);
+  return "caption" in shot && (end <= from || start >= to) ? { ...shot, caption: null } : shot;
+}
+
 function segmentOf(shot: Shot, start: number, end: number, next?: Shot): Segment {
-  const seen = shot.type === "clip" && start >= CLIP_CAPTION_FRAMES ? { ...shot, caption: null } : shot;
-  return { type: "segment", shot: seen, start, frames: end - start, next };
+  const frames = end - start;
+  return { type: "segment", shot: seenIn(shot, start, end), start, frames, next: next && seenIn(next, 0, frames) };
 }
 
 /** What lies between a shot's two cross-fades. It is the same wherever the shot stands in the film. */
 function bodyOf(shot: Shot): Segment[] {
   const end = shot.frames - FADE_FRAMES;
   const starts = [shot.type === "opening" ? 0 : FADE_FRAMES];
-  for (let start = CLIP_CAPTION_FRAMES; start < end - FPS; start += RUN_FRAMES) starts.push(start);
+  for (let start = RUN_FRAMES; start < end - FPS; start += RUN_FRAMES) starts.push(start);
   return starts.map((start, index) => segmentOf(shot, start, starts[index + 1] ?? end));
 }
 

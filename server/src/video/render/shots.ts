@@ -6,14 +6,13 @@ import { blameClip, RenderFault } from "./faults";
 import { FADE_FRAMES, FRAME, RAW_FRAMES } from "./format";
 import { Picture } from "./kernel";
 import { PhotoPainter } from "./photo";
-import { CLIP_CAPTION_FRAMES, type ClipShot, type Shot } from "./plan";
+import { captionSpanOf, type ClipShot, type Shot } from "./plan";
 
 const CAPTION_FADE_FRAMES = FADE_FRAMES / 2;
 
-/** A caption comes in the second half of a cross-fade and goes in the first, so that two never overlap. */
 function captionOpacity(shot: Shot, frame: number): number {
-  const end = Math.min(shot.frames - CAPTION_FADE_FRAMES, CLIP_CAPTION_FRAMES);
-  return Math.max(0, Math.min(1, Math.min(frame - CAPTION_FADE_FRAMES, end - frame) / CAPTION_FADE_FRAMES));
+  const { from, to } = captionSpanOf(shot);
+  return Math.max(0, Math.min(1, Math.min(frame - from, to - frame) / CAPTION_FADE_FRAMES));
 }
 
 /** Plays one shot at a time into its `frame`. A cross-fade takes two. */
