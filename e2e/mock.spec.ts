@@ -68,7 +68,7 @@ test("every screen loads from the mock", async ({ page, signIn }) => {
 
 test("a 403 shows the server's reason", async ({ page, mock, signIn }) => {
   await signIn(PHONES.admin);
-  await mock.post("/mock/faults", { fault: 403, path: "/sales" });
+  await mock.post("/mock/faults", { fault: 403, path: "/sales/totals" });
   await page.goto("/app/sales");
   await expect(page.getByText("이 작업을 할 권한이 없습니다.")).toBeVisible();
 });
@@ -104,7 +104,7 @@ test("a 500 drops no queued edit, even over a restart", async ({ page, mock, sig
 
 test("a silent server shows a spinner, times out and offers a retry", async ({ page, mock, signIn }) => {
   await signIn(PHONES.admin);
-  await mock.post("/mock/faults", { fault: "timeout", path: "/sales" });
+  await mock.post("/mock/faults", { fault: "timeout", path: "/sales/totals" });
   await page.goto("/app/sales");
   await expect(page.getByLabel("불러오는 중").first()).toBeVisible();
   await expect(page.getByText("서버가 응답하지 않습니다.")).toBeVisible({ timeout: 40_000 });

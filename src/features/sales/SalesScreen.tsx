@@ -32,6 +32,8 @@ export function SalesScreen() {
   const halls = useList(listHallSales, { query: chosen ?? {} }, { ...READING, enabled: view === "halls" });
   const orders = useList(listSales, { query: chosen ?? {} }, { ...READING, enabled: view === "orders" });
 
+  const rows = view === "halls" ? halls : orders;
+
   const range = chosen ?? report.data ?? salesPeriod({}, new Date());
   // Moving one end past the other takes it along, so the range is never backwards.
   const setFrom = (from: string) => from && choose({ from, to: from > range.to ? from : range.to });
@@ -42,9 +44,9 @@ export function SalesScreen() {
       <ListScreen<Entry>
         title={t("title")}
         actions={[{ icon: "pricetag-outline", label: t("prices.title"), onPress: () => setPricing(true) }]}
-        query={view === "halls" ? halls : orders}
-        items={view === "halls" ? halls.items : orders.items}
-        onRefresh={() => refresh("sales")}
+        // Totals that are late or fail must say so, even when the rows have come.
+        query={{ ...(report.data ? rows : report), error: report.error ?? rows.error, refetch: () => refresh("sales") }}
+        items={report.data ? rows.items : []}
         keyExtractor={(entry) => ("id" in entry ? entry.id : entry.hallId)}
         getItemType={(entry) => ("id" in entry ? "sale" : "hall")}
         renderItem={({ item }) =>
