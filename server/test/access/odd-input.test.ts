@@ -18,6 +18,10 @@ const ROUNDS_A_FIELD = Number(process.env.FUZZ_ROUNDS ?? 4);
 const NEVER_ACCEPTED =
   /\/(auth\/verify|setup|me\/email|display\/pair|vendor|report|preview|reassign|correction)$|^GET \/files/;
 
+/** Good input with every optional field, and with none. */
+const FULLEST: Pick = (...items) => items[0];
+const BAREST: Pick = (...items) => items.at(-1);
+
 const server = await serverForThisFile();
 const manager = await server.newAdmin();
 const colleague = await server.newAdmin();
@@ -110,8 +114,8 @@ test.each(cases)("%s takes odd input without a fault", async (name, route) => {
 
   // An export takes a process of its own, and has only its format to vary.
   const rounds = name.endsWith("/export") ? 2 : ROUNDS_A_FIELD;
+  if (query || body) for (const pick of [FULLEST, BAREST]) await send(pick);
   const plan = [
-    { odd: undefined, numRuns: query || body ? Math.min(rounds, 3) : 0 },
     { odd: "query", numRuns: fieldCount(query) * rounds },
     { odd: "body", numRuns: fieldCount(body) * rounds },
     { odd: "path", numRuns: parameters.length * rounds },
@@ -162,8 +166,7 @@ test.each(withJson)("%s takes oversized, deep and wide input without a fault", a
     return { status: answer.status, text: (await answer.text()).slice(0, 2000) };
   }
 
-  // The first choice has every optional field.
-  for (const body of withSlots(goodValues((...items) => items[0], known)(schema))) {
+  for (const body of withSlots(goodValues(FULLEST, known)(schema))) {
     for (const heavy of HEAVY_JSON) {
       const { status } = await answerTo(JSON.stringify(body).replace(`"${SLOT}"`, heavy));
       expect(status, `${heavy.slice(0, 8)} in ${JSON.stringify(body)}`).toBeLessThan(500);

@@ -83,6 +83,7 @@ export function goodValues(pick: Pick, known: Record<string, () => unknown>) {
   return function good(schema, name = "") {
     if (Object.hasOwn(byName, name)) return byName[name]();
     if (schema.anyOf) return good(schema.anyOf[0], name);
+    if (schema.const) return schema.const;
     if (schema.enum) return pick(...schema.enum.filter((choice) => choice !== "archived"));
     if (schema.items) return [good(schema.items, name)];
     if (schema.properties) {
