@@ -2,8 +2,6 @@ import { expect, expectAccessible, test } from "./support";
 import { fillHall, screensOf } from "./support/filled-hall";
 import { button } from "./support/looking";
 
-const STAFF_SCREENS = ["details", "paste-visits", "monitor", "halls", "halls-new", "sales", "staff", "catalogue"];
-
 /** Words that reach past the window or their own box, and keys or blanks that stand where words should. */
 const faultyWords = (page) =>
   page.evaluate(() =>
@@ -17,6 +15,21 @@ const faultyWords = (page) =>
       })
       .map((element) => element.textContent),
   );
+
+/** English words that start on one line and end on the next. A link may. */
+const brokenWords = (page) =>
+  page.evaluate(() => {
+    const broken: string[] = [];
+    const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    for (let text; (text = texts.nextNode());)
+      for (const { 0: word, index } of text.data.matchAll(/(?<!:\/\/\S*)[a-z]+/gi)) {
+        const range = new Range();
+        range.setStart(text, index);
+        range.setEnd(text, index + word.length);
+        if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1) broken.push(word);
+      }
+    return broken;
+  });
 
 async function visit(page, address) {
   await page.goto(address);
@@ -45,16 +58,17 @@ test("every screen of a filled hall fits a narrow phone, and is accessible", asy
     });
 });
 
-test("the family's screens fit in English at 200% text", async ({ server, otherDevice }) => {
-  const { hall, family, publicPages } = await fillHall(server);
-  const page = await otherDevice(family, { locale: "en-US" });
+test("every screen fits in English at 200% text", async ({ server, otherDevice }) => {
+  const { hall, admin, publicPages } = await fillHall(server);
+  const page = await otherDevice(admin, { locale: "en-US" });
   await doubleText(page);
+  // As on a phone, which has an address book beside the other ways to add people.
+  await page.addInitScript(() => Object.assign(navigator, { contacts: {} }));
   await visit(page, screensOf(hall).home);
   await expect(page.getByText(hall.room, { exact: true })).toHaveCSS("font-size", "34px");
   for (const [name, address] of Object.entries({ ...screensOf(hall), ...publicPages })) {
-    if (STAFF_SCREENS.includes(name)) continue;
     await visit(page, address);
-    expect(await faultyWords(page), name).toEqual([]);
+    expect.soft([...(await faultyWords(page)), ...(await brokenWords(page))], name).toEqual([]);
   }
 });
 

@@ -88,7 +88,13 @@ export function Chips<Value extends string>(
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: "row", padding: 3, borderRadius: radius.panel, backgroundColor: color.fill },
+  track: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    padding: 3,
+    borderRadius: radius.panel,
+    backgroundColor: color.fill,
+  },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

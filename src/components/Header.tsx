@@ -28,6 +28,7 @@ export function Header({ title, actions = [], trailing, ...own }: HeaderProps) {
   const around = useSurroundings();
   const { overline = around.overline, onBack = around.onBack } = own;
   const largeText = useLargeText();
+  const isCrowded = onBack || (largeText && actions.length > 1);
   return (
     <>
       <Inline gap="md" style={styles.header}>
@@ -38,7 +39,7 @@ export function Header({ title, actions = [], trailing, ...own }: HeaderProps) {
               {overline}
             </Text>
           )}
-          <Text variant={onBack ? "title" : "display"} heading={1} maxFontSizeMultiplier={MOST_HEADER_SCALE}>
+          <Text variant={isCrowded ? "title" : "display"} heading={1} maxFontSizeMultiplier={MOST_HEADER_SCALE}>
             {title}
           </Text>
         </Column>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { color, radius, space } from "@/theme/tokens";
 import { Inline } from "./Layout";
 import { Text } from "./Text";
+import { useLargeText } from "./use-large-text";
 
 export function SectionHeader({
   title,
@@ -14,7 +15,7 @@ export function SectionHeader({
   trailing?: ReactNode;
 }) {
   return (
-    <Inline style={styles.header}>
+    <Inline wrap={useLargeText() && !!trailing} style={styles.header}>
       <Text variant="secondary" strong heading={2} style={styles.title}>
         {title}
       </Text>

@@ -20,7 +20,7 @@ export const MUSIC: Readonly<Record<MusicId, { title: Wording; description: Word
     description: { ko: "잔잔한 피아노", en: "Gentle piano" },
   },
   "spring-remembered": {
-    title: { ko: "그리운 봄날", en: "Spring Remembered" },
+    title: { ko: "그리운 봄날", en: "A Spring Long Ago" },
     description: { ko: "따뜻한 피아노와 현악", en: "Warm piano and strings" },
   },
   "going-home": {

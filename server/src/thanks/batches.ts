@@ -41,10 +41,11 @@ async function lockGift({ db }: Context, id: string) {
 }
 
 function deedOf(count: number, total: number, gift: { name: string } | null): Wording {
-  if (!gift) return { ko: `${count}명에게 감사장을 보냈습니다`, en: `Sent a thank-you card to ${count}` };
+  const people = count === 1 ? "1 person" : `${count} people`;
+  if (!gift) return { ko: `${count}명에게 감사장을 보냈습니다`, en: `Sent a thank-you card to ${people}` };
   return {
     ko: `${count}명에게 답례품을 보냈습니다 (${gift.name}, 모두 ${formatWon(total)})`,
-    en: `Sent a gift to ${count} (${gift.name}, ${formatWon(total, "en")} in all)`,
+    en: `Sent a gift to ${people} (${gift.name}, ${formatWon(total, "en")} in all)`,
   };
 }
 

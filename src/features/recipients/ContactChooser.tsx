@@ -2,7 +2,17 @@ import { formatPhone, PHONE_PROBLEMS, readPhone, recipientKey, recipientOf, sear
 import { useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking, Modal, StyleSheet } from "react-native";
-import { Banner, Button, Card, CheckboxRow, confirmDiscard, ListScreen, SearchField, Text } from "@/components";
+import {
+  Banner,
+  Button,
+  Card,
+  CheckboxRow,
+  confirmDiscard,
+  ListScreen,
+  SearchField,
+  Surround,
+  Text,
+} from "@/components";
 import { useLanguage } from "@/locales";
 import type { AddressBookEntry } from "@/platform/address-book.types";
 import { choicesOf, type ContactChoice } from "./contacts";
@@ -68,34 +78,36 @@ export function ContactChooser({ people, partial, listed, onAdd, onClose }: Cont
   const label = chosen.size > 0 ? t("book.addChosen", { count: chosen.size }) : t("book.choose");
   return (
     <Modal statusBarTranslucent navigationBarTranslucent aria-label={t("book.open")} onRequestClose={leave}>
-      <ListScreen
-        title={t("book.open")}
-        onBack={leave}
-        query={{ data: choices, error: null, fetchStatus: "idle", refetch: async () => undefined }}
-        items={shown}
-        extraData={chosen}
-        keyExtractor={recipientKey}
-        renderItem={renderChoice}
-        empty={{ icon: "people-outline", title: t(search ? "noMatch" : "book.empty"), message: t("book.emptyHint") }}
-        footer={<Button label={label} disabled={chosen.size === 0} onPress={add} />}
-      >
-        {partial && (
-          <Banner
-            message={t("book.partial")}
-            actions={[{ label: t("book.settings"), onPress: () => Linking.openSettings() }]}
-          />
-        )}
-        <SearchField label={t("book.search")} value={search} onChangeText={setSearch} />
-        {free.length > 1 && (
-          <Card rows shape="tile" style={styles.plain}>
-            <CheckboxRow
-              title={t("book.selectAll", { count: free.length })}
-              checked={free.every((choice) => chosen.has(choice))}
-              onChange={(checked) => choose(free, checked)}
+      <Surround docked={false}>
+        <ListScreen
+          title={t("book.open")}
+          onBack={leave}
+          query={{ data: choices, error: null, fetchStatus: "idle", refetch: async () => undefined }}
+          items={shown}
+          extraData={chosen}
+          keyExtractor={recipientKey}
+          renderItem={renderChoice}
+          empty={{ icon: "people-outline", title: t(search ? "noMatch" : "book.empty"), message: t("book.emptyHint") }}
+          footer={<Button label={label} disabled={chosen.size === 0} onPress={add} />}
+        >
+          {partial && (
+            <Banner
+              message={t("book.partial")}
+              actions={[{ label: t("book.settings"), onPress: () => Linking.openSettings() }]}
             />
-          </Card>
-        )}
-      </ListScreen>
+          )}
+          <SearchField label={t("book.search")} value={search} onChangeText={setSearch} />
+          {free.length > 1 && (
+            <Card rows shape="tile" style={styles.plain}>
+              <CheckboxRow
+                title={t("book.selectAll", { count: free.length })}
+                checked={free.every((choice) => chosen.has(choice))}
+                onChange={(checked) => choose(free, checked)}
+              />
+            </Card>
+          )}
+        </ListScreen>
+      </Surround>
     </Modal>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, Linking, Platform, StyleSheet } from "react-native";
-import { ActionError, Banner, Card, Icon, Inline, Text, type IconName } from "@/components";
+import { ActionError, Banner, Card, Icon, Inline, Text, useLargeText, type IconName } from "@/components";
 import { hasAddressBook, readAddressBook } from "@/platform/address-book";
 import type { AddressBook } from "@/platform/address-book.types";
 import { useTask } from "@/services";
@@ -22,8 +22,9 @@ function Source({
   busy?: boolean;
   onPress: () => unknown;
 }) {
+  const wide = useLargeText();
   return (
-    <Card shape="tile" aria-label={label} onPress={onPress} style={styles.source}>
+    <Card shape="tile" aria-label={label} onPress={onPress} style={[styles.source, wide && styles.wide]}>
       {busy ? <ActivityIndicator aria-hidden color={color.text} /> : <Icon name={icon} />}
       <Text variant="secondary" tone="primary" strong center>
         {label}
@@ -47,7 +48,7 @@ export function Sources({ listed, onAdd }: Pick<AddingProps, "onAdd"> & { listed
 
   return (
     <>
-      <Inline align="stretch">
+      <Inline wrap align="stretch">
         {hasAddressBook() && (
           <Source icon="people-outline" label={t("book.open")} busy={openBook.busy} onPress={() => openBook.run()} />
         )}
@@ -72,5 +73,13 @@ export function Sources({ listed, onAdd }: Pick<AddingProps, "onAdd"> & { listed
 }
 
 const styles = StyleSheet.create({
-  source: { flex: 1, alignItems: "center", gap: space.xs, paddingHorizontal: space.xs, paddingVertical: space.lg },
+  source: {
+    flexGrow: 1,
+    flexBasis: "25%",
+    alignItems: "center",
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.lg,
+  },
+  wide: { flexBasis: "100%" },
 });

@@ -1,7 +1,7 @@
 import { formatWon, type GiftItem } from "@memorial/domain";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Banner, Card, Figures, Inline, RadioRow, SectionHeader, Text, useLargeText } from "@/components";
+import { Banner, Card, Figures, Inline, RadioRow, SectionHeader, Text } from "@/components";
 import { useLanguage } from "@/locales";
 import type { Batch, Writing } from "./batch";
 import { PictureChoice } from "./PictureChoice";
@@ -28,7 +28,6 @@ export function BatchFigures({ batch: { people, gift, total } }: { batch: Batch 
 export function GiftSection({ gifts, draft, batch, change }: Writing & { gifts: GiftItem[] }) {
   const { t } = useTranslation("thanks");
   const language = useLanguage();
-  const largeText = useLargeText();
   return (
     <>
       <SectionHeader title={t("gift.title")} />
@@ -48,7 +47,6 @@ export function GiftSection({ gifts, draft, batch, change }: Writing & { gifts: 
             label={`${name}, ${formatWon(price, language)}`}
             uri={imageUrl}
             aspectRatio={4 / 3}
-            wide={largeText}
             checked={id === draft.itemId}
             onSelect={() => change({ itemId: id })}
           >

@@ -1,14 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Card, Column, Picture, Tick } from "@/components";
+import { Card, Column, Picture, Tick, useLargeText } from "@/components";
 import { color, radius, space } from "@/theme/tokens";
 
 interface PictureChoiceProps {
   label: string;
   uri: string;
   aspectRatio: number;
-  /** Takes a whole line. */
-  wide?: boolean;
   checked: boolean;
   onSelect: () => void;
   children: ReactNode;
@@ -16,7 +14,8 @@ interface PictureChoiceProps {
 
 /** One of a radio group of pictures, with its words beneath. */
 export function PictureChoice(props: PictureChoiceProps) {
-  const { label, uri, aspectRatio, wide, checked, onSelect, children } = props;
+  const { label, uri, aspectRatio, checked, onSelect, children } = props;
+  const wide = useLargeText();
   return (
     <Card
       shape="tile"

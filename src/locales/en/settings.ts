@@ -35,7 +35,7 @@ export default {
       iphone: "iPhone or iPad",
       android: "Android",
       computer: "Computer",
-      other: "Other device",
+      other: "Unknown device",
     },
   },
   signOut: {

@@ -32,7 +32,7 @@ export default {
       iphone: "아이폰·아이패드",
       android: "안드로이드",
       computer: "컴퓨터",
-      other: "기타 기기",
+      other: "알 수 없는 기기",
     },
   },
   signOut: {
