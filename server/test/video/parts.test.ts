@@ -1,7 +1,7 @@
 import { musicIdSchema } from "@memorial/domain";
 import fc from "fast-check";
 import { mkdtempSync, readdirSync, readFileSync, rmSync, utimesSync } from "node:fs";
-import { writeFile } from "node:fs/promises";
+import { rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { setImmediate } from "node:timers/promises";
@@ -11,13 +11,14 @@ import { musicOf } from "../../src/video/music";
 import { PieceCache } from "../../src/video/render/cache";
 import { FRAME, PLATE, WHOLE_FRAME } from "../../src/video/render/format";
 import { Picture } from "../../src/video/render/kernel";
-import { megabytesOf, RENDER_MEGABYTES } from "../../src/video/render/memory";
+import { decodesInTurn, megabytesOf, RENDER_MEGABYTES } from "../../src/video/render/memory";
 import { motionOf } from "../../src/video/render/motion";
 import { cacheNameOf, planFilm } from "../../src/video/render/plan";
 import { layoutOf } from "../../src/video/render/plate";
 import { Scheduler, URGENCY } from "../../src/video/render/scheduler";
+import { SegmentEncoder } from "../../src/video/render/segment";
 import { encodeSound } from "../../src/video/render/sound";
-import { levelOf, run, samplesOf, saved } from "./support";
+import { H264, levelOf, made, run, samplesOf, saved } from "./support";
 
 const CARD = { name: "홍길동", years: "", portrait: null };
 const photos = (names) => [...names].map((file) => ({ file, caption: null, clip: null }));
@@ -114,6 +115,27 @@ test("fewer pieces of 4K run at once, and another hall's 8K clip still gets its 
   const shared = sightings.filter((sizes) => sizes.length > 1).map((sizes) => sizes.reduce((a, b) => a + b));
   expect(Math.max(...shared)).toBeGreaterThan(RENDER_MEGABYTES * 0.7);
   expect(Math.max(...shared)).toBeLessThanOrEqual(RENDER_MEGABYTES);
+});
+
+test("a cross-fade that decodes its two clips in turn has the frames of one that decodes them together", async () => {
+  const files = await Promise.all(
+    ["testsrc2", "testsrc"].map(async (source) => saved(await made(`-f lavfi -i ${source}=s=320x180:d=3 ${H264}`))),
+  );
+  const encoder = new SegmentEncoder(new PieceCache(tmpdir()));
+  // The plan goes by a clip's stated size, so small files can stand in for 8K ones.
+  async function fadeAt(width) {
+    const facts = { stream: 0, seconds: 3, width, height: (width * 9) / 16, matrix: "bt709", indexed: true };
+    const items = files.map((file) => ({ file, caption: "잔치", clip: facts }));
+    const fade = segmentsOf(items).find(({ shot, next }) => shot.type === "clip" && next?.type === "clip");
+    const output = await saved("");
+    await rm(output);
+    await encoder.encode(fade, output, 1);
+    const { stdout } = await run("ffmpeg", ["-i", output, "-f", "framemd5", "-"]);
+    return { inTurn: decodesInTurn(fade), frames: String(stdout).match(/\w{32}$/gm) };
+  }
+  const [together, inTurn] = [await fadeAt(1920), await fadeAt(7680)];
+  expect([together.inTurn, inTurn.inTurn, new Set(inTurn.frames).size]).toEqual([false, true, 30]);
+  expect(inTurn.frames).toEqual(together.frames);
 });
 
 test("the cache drops what was used longest ago, but nothing that is needed", async () => {

@@ -3,6 +3,7 @@ import type { PieceCache } from "./cache";
 import { clipPicture } from "./clip-picture";
 import { blameClip, RenderFault } from "./faults";
 import { ENCODER, PLAIN_FRAMES, RAW_FRAMES } from "./format";
+import { decodesInTurn } from "./memory";
 import type { ClipShot, Segment } from "./plan";
 import { ShotPlayer } from "./shots";
 
@@ -48,8 +49,10 @@ export class SegmentEncoder {
     }
   }
 
-  private async *frames({ shot, start, frames, next }: Segment): AsyncGenerator<Uint8Array> {
-    const outgoing = this.outgoing.play(shot, start, frames);
+  private async *frames(segment: Segment): AsyncGenerator<Uint8Array> {
+    const { shot, start, frames, next } = segment;
+    const playing = this.outgoing.play(shot, start, frames);
+    const outgoing = decodesInTurn(segment) ? await this.outgoing.record(playing) : playing;
     const incoming = next && this.incoming.play(next, 0, frames);
     try {
       for (let count = 0; count < frames; count++) {

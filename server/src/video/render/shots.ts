@@ -38,6 +38,17 @@ export class ShotPlayer {
     }
   }
 
+  /** Runs one of its own plays to the end, which frees the decoder, and returns a replay from memory. */
+  async record(playing: AsyncGenerator<void>): Promise<Generator<void>> {
+    const recorded: Uint8Array[] = [];
+    while (!(await playing.next()).done) recorded.push(this.frame.bytes.slice());
+    return this.replay(recorded);
+  }
+
+  private *replay(recorded: Uint8Array[]): Generator<void> {
+    for (const bytes of recorded) yield this.frame.bytes.set(bytes);
+  }
+
   private async *bareFrames(shot: Shot, start: number, frames: number): AsyncGenerator<Picture> {
     if (shot.type === "clip") return yield* this.clipFrames(shot, start, frames);
     if (shot.type === "photo") {
