@@ -12,7 +12,7 @@ import { Card } from "./Card";
 import { confirmDiscard } from "./discard";
 import { InSheetContext } from "./Input";
 import { Column, Inline } from "./Layout";
-import { Pair } from "./Pair";
+import { SideBySide } from "./SideBySide";
 import { Text } from "./Text";
 import { ToastHost } from "./ToastHost";
 import { useLargeText } from "./use-large-text";
@@ -116,10 +116,10 @@ function OpenSheet(props: SheetProps) {
                 )}
                 {footer}
                 {onSave && (
-                  <Pair>
+                  <SideBySide>
                     <Button grow variant="secondary" label={t("cancel")} disabled={busy} onPress={askToClose} />
                     <Button grow label={saveLabel ?? t("save")} busy={busy} disabled={saveDisabled} onPress={onSave} />
-                  </Pair>
+                  </SideBySide>
                 )}
               </Column>
             </InSheetContext>

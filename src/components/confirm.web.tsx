@@ -5,7 +5,7 @@ import { color, radius, shadow, space } from "@/theme/tokens";
 import { Button } from "./Button";
 import type { Question } from "./confirm.types";
 import { Column } from "./Layout";
-import { Pair } from "./Pair";
+import { SideBySide } from "./SideBySide";
 import { Text } from "./Text";
 
 const useAsked = create<{ asked: (Question & { resolve: (agreed: boolean) => void }) | null }>(() => ({ asked: null }));
@@ -34,7 +34,7 @@ export function ConfirmHost() {
             </Text>
             {!!asked.message && <Text tone="secondary">{asked.message}</Text>}
           </Column>
-          <Pair>
+          <SideBySide>
             <Button grow variant="secondary" label={asked.cancelLabel ?? t("cancel")} onPress={() => answer(false)} />
             <Button
               grow
@@ -42,7 +42,7 @@ export function ConfirmHost() {
               label={asked.confirmLabel}
               onPress={() => answer(true)}
             />
-          </Pair>
+          </SideBySide>
         </Column>
       </ScrollView>
     </Modal>

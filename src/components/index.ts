@@ -16,7 +16,7 @@ export { FooterNote } from "./FooterNote";
 export { FormSheet } from "./FormSheet";
 export { Icon, type IconName } from "./Icon";
 export { Backdrop, Column, Divider, Inline } from "./Layout";
-export { Pair, ToolButton } from "./Pair";
+export { SideBySide, ToolButton } from "./SideBySide";
 export { PickerField } from "./PickerField";
 export { Picture } from "./Picture";
 export { QrCode } from "./QrCode";

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, Linking, Platform, StyleSheet } from "react-native";
-import { ActionError, Banner, Card, Icon, Inline, Text, useLargeText, type IconName } from "@/components";
+import { ActionError, Banner, Card, Icon, SideBySide, Text, type IconName } from "@/components";
 import { hasAddressBook, readAddressBook } from "@/platform/address-book";
 import type { AddressBook } from "@/platform/address-book.types";
 import { useTask } from "@/services";
@@ -22,9 +22,8 @@ function Source({
   busy?: boolean;
   onPress: () => unknown;
 }) {
-  const wide = useLargeText();
   return (
-    <Card shape="tile" aria-label={label} onPress={onPress} style={[styles.source, wide && styles.wide]}>
+    <Card shape="tile" aria-label={label} onPress={onPress} style={styles.source}>
       {busy ? <ActivityIndicator aria-hidden color={color.text} /> : <Icon name={icon} />}
       <Text variant="secondary" tone="primary" strong center>
         {label}
@@ -48,13 +47,13 @@ export function Sources({ listed, onAdd }: Pick<AddingProps, "onAdd"> & { listed
 
   return (
     <>
-      <Inline wrap align="stretch">
+      <SideBySide>
         {hasAddressBook() && (
           <Source icon="people-outline" label={t("book.open")} busy={openBook.busy} onPress={() => openBook.run()} />
         )}
         <Source icon="keypad-outline" label={t("typing.open")} onPress={() => setSheet("typing")} />
         <Source icon="clipboard-outline" label={t("pasting.open")} onPress={() => setSheet("pasting")} />
-      </Inline>
+      </SideBySide>
       <ActionError action={openBook} />
       {book?.access === "denied" && <Banner tone="attention" message={t("book.denied")} actions={settings} />}
       {book && book.access !== "denied" && (
@@ -73,13 +72,5 @@ export function Sources({ listed, onAdd }: Pick<AddingProps, "onAdd"> & { listed
 }
 
 const styles = StyleSheet.create({
-  source: {
-    flexGrow: 1,
-    flexBasis: "25%",
-    alignItems: "center",
-    gap: space.xs,
-    paddingHorizontal: space.xs,
-    paddingVertical: space.lg,
-  },
-  wide: { flexBasis: "100%" },
+  source: { flex: 1, alignItems: "center", gap: space.xs, paddingHorizontal: space.xs, paddingVertical: space.lg },
 });

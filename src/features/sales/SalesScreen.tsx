@@ -9,7 +9,7 @@ import {
 } from "@memorial/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Column, DateField, ListScreen, Pair, Segmented, Text } from "@/components";
+import { Column, DateField, ListScreen, SideBySide, Segmented, Text } from "@/components";
 import { useLanguage } from "@/locales";
 import { refresh, useList, useResource } from "@/services";
 import { ChargeFigures } from "./ChargeFigures";
@@ -61,14 +61,14 @@ export function SalesScreen() {
         }
         empty={{ icon: "receipt-outline", title: t("empty.title"), message: t("empty.message") }}
       >
-        <Pair>
+        <SideBySide>
           <Column grow>
             <DateField label={t("from")} value={range.from} onChange={setFrom} />
           </Column>
           <Column grow>
             <DateField label={t("to")} value={range.to} onChange={setTo} />
           </Column>
-        </Pair>
+        </SideBySide>
         {report.data && (
           <ChargeFigures title={t("total")} charges={report.data}>
             <Text variant="secondary" center>

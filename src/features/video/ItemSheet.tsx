@@ -7,7 +7,7 @@ import {
   ActionError,
   Button,
   FormTextField,
-  Pair,
+  SideBySide,
   Picture,
   Sheet,
   ToolButton,
@@ -76,7 +76,7 @@ export function ItemSheet({ item, items, onClose }: ItemSheetProps) {
         optional
         mostCharacters={LIMITS.captionCharacters}
       />
-      <Pair>
+      <SideBySide>
         <ToolButton
           icon="arrow-back"
           label={t("item.earlier")}
@@ -89,7 +89,7 @@ export function ItemSheet({ item, items, onClose }: ItemSheetProps) {
           disabled={index >= items.length - 1}
           onPress={() => setIndex(index + 1)}
         />
-      </Pair>
+      </SideBySide>
       <VideoPlayer uri={playing ? item.url : null} title={title} onClose={() => setPlaying(false)} />
     </Sheet>
   );

@@ -1,7 +1,7 @@
 import { LIMITS, sortByDateTaken, type MediaItem } from "@memorial/domain";
 import { useState, type ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
-import { Pair, SectionHeader, Text, toast, ToolButton } from "@/components";
+import { SideBySide, SectionHeader, Text, toast, ToolButton } from "@/components";
 import { useHall } from "@/state";
 import { ItemSheet } from "./ItemSheet";
 import { saveArrangement } from "./media-queries";
@@ -33,7 +33,7 @@ export function Storyboard({ items, picking, ...grid }: StoryboardProps) {
     <>
       <SectionHeader title={t("items.title")} count={items.length} />
       {editable && (
-        <Pair>
+        <SideBySide>
           <ToolButton icon="add" label={t("items.add")} busy={picking.pick.busy} onPress={() => picking.pick.run()} />
           <ToolButton
             icon="calendar-outline"
@@ -41,7 +41,7 @@ export function Storyboard({ items, picking, ...grid }: StoryboardProps) {
             disabled={items.length < 2}
             onPress={sortByDate}
           />
-        </Pair>
+        </SideBySide>
       )}
       <MediaGrid
         {...grid}

@@ -2,7 +2,7 @@ import { bankNameOf, LIMITS, type Account } from "@memorial/domain";
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Banner, Card, Pair, Row, Text, ToolButton } from "@/components";
+import { Banner, Card, SideBySide, Row, Text, ToolButton } from "@/components";
 import { EditorSection, useEditor } from "../editor";
 import { spacedNumber } from "./AccountInLargeType";
 import { AccountSheet } from "./AccountSheet";
@@ -34,7 +34,7 @@ export function AccountsSection() {
           />
         ))}
       </Card>
-      <Pair>
+      <SideBySide>
         {!readOnly && (
           <ToolButton icon="add" label={t("accounts.add")} disabled={isFull} onPress={() => setSheet({})} />
         )}
@@ -43,7 +43,7 @@ export function AccountsSection() {
           label={t("history.open")}
           onPress={() => router.push(`/hall/${notice.hallId}/account-history`)}
         />
-      </Pair>
+      </SideBySide>
       {isFull && !readOnly && (
         <Text variant="secondary" center>
           {t("accounts.full", { most: LIMITS.accounts })}

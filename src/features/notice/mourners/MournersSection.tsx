@@ -1,7 +1,7 @@
 import { formatPhone, groupMourners, LIMITS, orderAfterMove, RELATIONS, type Mourner } from "@memorial/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, IconButton, Pair, Row, Text, ToolButton } from "@/components";
+import { Card, IconButton, SideBySide, Row, Text, ToolButton } from "@/components";
 import { EditorSection, useEditor } from "../editor";
 import { MournerSheet } from "./MournerSheet";
 
@@ -56,7 +56,7 @@ export function MournersSection() {
         ))}
       </Card>
       {!readOnly && (
-        <Pair>
+        <SideBySide>
           <ToolButton
             icon="add"
             label={t("mourners.add")}
@@ -70,7 +70,7 @@ export function MournersSection() {
               onPress={() => setOrdering(!ordering)}
             />
           )}
-        </Pair>
+        </SideBySide>
       )}
       {sheet && <MournerSheet mourner={sheet.mourner} onClose={() => setSheet(null)} />}
     </>

@@ -3,9 +3,9 @@ import { Button, type ButtonProps } from "./Button";
 import { Inline } from "./Layout";
 import { useLargeText } from "./use-large-text";
 
-/** Children that `grow` to share a line equally. In large text each takes a line of its own. */
-export function Pair({ children }: { children: ReactNode }) {
-  const flexBasis = useLargeText() ? "100%" : "40%";
+/** Up to three children that `grow` to share a line equally. In large text each takes a line of its own. */
+export function SideBySide({ children }: { children: ReactNode }) {
+  const flexBasis = useLargeText() ? "100%" : "25%";
   const cell = (child: ReactNode) =>
     child && (
       <Inline align="stretch" style={{ flexGrow: 1, flexBasis }}>
@@ -19,5 +19,5 @@ export function Pair({ children }: { children: ReactNode }) {
   );
 }
 
-/** One of the plain buttons that work on a list, in a Pair. */
+/** One of the plain buttons that work on a list, in a SideBySide. */
 export const ToolButton = (props: ButtonProps) => <Button grow compact variant="secondary" {...props} />;
