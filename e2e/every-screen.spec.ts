@@ -2,6 +2,8 @@ import { expect, expectAccessible, test } from "./support";
 import { fillHall, screensOf } from "./support/filled-hall";
 import { button } from "./support/looking";
 
+const STAFF_SCREENS = ["details", "paste-visits", "monitor", "halls", "halls-new", "sales", "staff", "catalogue"];
+
 /** Words that reach past the window or their own box, and keys or blanks that stand where words should. */
 const faultyWords = (page) =>
   page.evaluate(() =>
@@ -58,19 +60,21 @@ test("every screen of a filled hall fits a narrow phone, and is accessible", asy
     });
 });
 
-test("every screen fits in English at 200% text", async ({ server, otherDevice }) => {
-  const { hall, admin, publicPages } = await fillHall(server);
-  const page = await otherDevice(admin, { locale: "en-US" });
-  await doubleText(page);
-  // As on a phone, which has an address book beside the other ways to add people.
-  await page.addInitScript(() => Object.assign(navigator, { contacts: {} }));
-  await visit(page, screensOf(hall).home);
-  await expect(page.getByText(hall.room, { exact: true })).toHaveCSS("font-size", "34px");
-  for (const [name, address] of Object.entries({ ...screensOf(hall), ...publicPages })) {
-    await visit(page, address);
-    expect.soft([...(await faultyWords(page)), ...(await brokenWords(page))], name).toEqual([]);
-  }
-});
+for (const role of ["family", "admin"])
+  test(`the ${role}'s screens fit in English at 200% text`, async ({ server, otherDevice }) => {
+    const { hall, publicPages, [role]: person } = await fillHall(server);
+    const page = await otherDevice(person, { locale: "en-US" });
+    await doubleText(page);
+    // As on a phone, which has an address book beside the other ways to add people.
+    await page.addInitScript(() => Object.assign(navigator, { contacts: {} }));
+    await visit(page, screensOf(hall).home);
+    await expect(page.getByText(hall.room, { exact: true })).toHaveCSS("font-size", "34px");
+    for (const [name, address] of Object.entries({ ...screensOf(hall), ...publicPages })) {
+      if (role === "family" && STAFF_SCREENS.includes(name)) continue;
+      await visit(page, address);
+      expect.soft([...(await faultyWords(page)), ...(await brokenWords(page))], name).toEqual([]);
+    }
+  });
 
 test("a shortcut brings the accounts into view, and their sheet opens within a few slow frames", async ({
   funeral,
