@@ -116,6 +116,7 @@ test.each(cases)("%s takes odd input without a fault", async (name, route) => {
   const rounds = name.endsWith("/export") ? 2 : ROUNDS_A_FIELD;
   if (query || body) for (const pick of [FULLEST, BAREST]) await send(pick);
   const plan = [
+    { odd: undefined, numRuns: query || body ? Math.min(rounds, 3) : 0 },
     { odd: "query", numRuns: fieldCount(query) * rounds },
     { odd: "body", numRuns: fieldCount(body) * rounds },
     { odd: "path", numRuns: parameters.length * rounds },
