@@ -1,7 +1,7 @@
 import { musicIdSchema } from "@memorial/domain";
 import fc from "fast-check";
 import { mkdtempSync, readdirSync, readFileSync, rmSync, utimesSync } from "node:fs";
-import { rm, writeFile } from "node:fs/promises";
+import { writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { setImmediate } from "node:timers/promises";
@@ -128,7 +128,6 @@ test("a cross-fade that decodes its two clips in turn has the frames of one that
     const items = files.map((file) => ({ file, caption: "잔치", clip: facts }));
     const fade = segmentsOf(items).find(({ shot, next }) => shot.type === "clip" && next?.type === "clip");
     const output = await saved("");
-    await rm(output);
     await encoder.encode(fade, output, 1);
     const { stdout } = await run("ffmpeg", ["-i", output, "-f", "framemd5", "-"]);
     return { inTurn: decodesInTurn(fade), frames: String(stdout).match(/\w{32}$/gm) };
