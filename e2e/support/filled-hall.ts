@@ -62,7 +62,8 @@ export async function fillHall(server) {
   const shipped = await gifts.orderToShip(funeral, COMPANY);
   await accepted(shipped.report("shipped", { carrier: "우체국택배", trackingNumber: "6000123456789" }));
   const awaiting = await gifts.newOrder(funeral, "이순자");
-  return { ...funeral, publicPages: { notice: `/n/${publicSlug}`, gift: awaiting.path, shipped: shipped.path } };
+  const publicPages = { "public-notice": `/n/${publicSlug}`, gift: awaiting.path, shipped: shipped.path };
+  return { ...funeral, publicPages };
 }
 
 const HALL_SCREENS = ["notice", "video", "condolences", "thanks", "send", "deliveries", "members", "details"];

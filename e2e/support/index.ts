@@ -72,10 +72,12 @@ export const test = base.extend<Fixtures, { server: BuiltServer }>({
   },
 });
 
-/** Holds the page against WCAG 2.2 AA. It looks again for a moment, since a fade-in lowers contrast. */
+const AXE_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa", "best-practice"];
+
+/** Holds the page against WCAG 2.2 AA and axe's best practices. It looks again, since a fade-in lowers contrast. */
 export async function expectAccessible(page: Page) {
   const violations = async () => {
-    const axe = new AxeBuilder({ page }).withTags(["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"]);
+    const axe = new AxeBuilder({ page }).withTags(AXE_TAGS);
     return (await axe.analyze()).violations.flatMap(({ id, nodes }) =>
       nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),
     );
