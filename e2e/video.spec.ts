@@ -89,7 +89,11 @@ test("items are sorted, dragged, moved, captioned and removed, and a relative se
   await expect.poll(() => namesOf(funeral)).toEqual(["2.jpg", "1.jpg", "3.jpg", "0.jpg"]);
 
   await tile(4).click();
-  await page.getByRole("textbox", { name: /자막/ }).fill("첫 손주와 함께 100%");
+  const caption = page.getByRole("textbox", { name: /자막/ });
+  await caption.fill("어머니와 함께 걸었던 그 길을 우리는 오래도록 잊지 못할 것입니다. 고맙습니다.");
+  const isCut = (box) => box.scrollWidth > box.clientWidth || box.scrollHeight > box.clientHeight;
+  expect(await caption.evaluate(isCut)).toBe(false);
+  await caption.fill("첫 손주와\n함께 100%");
   await button(page, "앞 순서로").click();
   await screenshot(page, "video-item");
   await expectAccessible(page);

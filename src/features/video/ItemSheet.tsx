@@ -75,6 +75,10 @@ export function ItemSheet({ item, items, onClose }: ItemSheetProps) {
         label={t("item.caption")}
         optional
         mostCharacters={LIMITS.captionCharacters}
+        // A caption is one paragraph, but a long one has to be read whole to be mended.
+        multiline
+        submitBehavior="blurAndSubmit"
+        style={styles.caption}
       />
       <SideBySide>
         <ToolButton
@@ -95,4 +99,4 @@ export function ItemSheet({ item, items, onClose }: ItemSheetProps) {
   );
 }
 
-const styles = StyleSheet.create({ picture: { aspectRatio: 16 / 9 } });
+const styles = StyleSheet.create({ picture: { aspectRatio: 16 / 9 }, caption: { minHeight: 0 } });
