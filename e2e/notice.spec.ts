@@ -68,6 +68,18 @@ test("Acceptance 10: Offline editing", async ({ funeral, openApp, context, page 
   await expect(field(page, MESSAGE_FIELD)).toHaveValue("연결 없이 고친 글");
 });
 
+test("publishing asks for a first mourner, and then shows them in the form", async ({ funeral, openApp }) => {
+  const page = await openApp(funeral.family, noticeOf(funeral).screen);
+  await button(page, "게시하기").click();
+  await page.getByRole("radio", { name: "딸", exact: true }).click();
+  await field(page, "성함").fill("홍첫째");
+  await button(page, "저장").click();
+  await expect(button(page, /홍첫째/)).toBeInViewport();
+  await button(page, "게시하기").click();
+  await button(page, "확인하고 게시").click();
+  await expect(page.getByTestId("public-link")).toBeInViewport();
+});
+
 test("a family fills in an empty notice, and previews the very page", async ({ funeral, openApp }, testInfo) => {
   const notice = noticeOf(funeral);
   const page = await openApp(funeral.family, notice.screen);

@@ -18,7 +18,7 @@ import { MournersSection } from "./mourners/MournersSection";
 import { PublishSheet } from "./PublishSheet";
 import { ReplacedEdits } from "./ReplacedEdits";
 import { ScheduleSection } from "./schedule/ScheduleSection";
-import { Shortcuts } from "./Shortcuts";
+import { Shortcuts, type Landmark } from "./Shortcuts";
 import { isSaved, saveNotice, untilSaved, useNotice } from "./use-notice";
 import { useTyping } from "./use-typing";
 
@@ -59,6 +59,17 @@ export function NoticeEditorScreen() {
     if (typing.commit()) then?.();
   }
 
+  function scrollTo(landmark: Landmark) {
+    landmarks.get(landmark)?.measure((_x, y) => scroller.current?.scrollTo({ y }));
+  }
+
+  function startPublishing() {
+    if (notice?.mourners.length) return setSheet("publish");
+    // Otherwise the mourner would be added out of sight, and the screen would look as it did before.
+    scrollTo("mourners");
+    setSheet("firstMourner");
+  }
+
   function showLink() {
     setSheet(null);
     scroller.current?.scrollTo({ y: 0 });
@@ -68,10 +79,7 @@ export function NoticeEditorScreen() {
   // Leaving a field saves it in the middle of the press, so the main button never changes its meaning.
   const mainAction = isPublished
     ? { label: t("send"), onPress: () => leaveField(() => router.push(`/hall/${id}/send`)) }
-    : {
-        label: t("publish.open"),
-        onPress: () => leaveField(() => setSheet(notice?.mourners.length ? "publish" : "firstMourner")),
-      };
+    : { label: t("publish.open"), onPress: () => leaveField(startPublishing) };
   const invalidFields = typing.invalid.map((field) => t(`fields.${field}`)).join(", ");
 
   const footer = notice && (
@@ -102,7 +110,7 @@ export function NoticeEditorScreen() {
             <ReplacedEdits />
             <CorrectionBanner />
             <LinkCard />
-            <Shortcuts onScroll={(y) => scroller.current?.scrollTo({ y })} />
+            <Shortcuts onChoose={scrollTo} />
             <DeceasedSection />
             <ScheduleSection />
             <MournersSection />
