@@ -22,6 +22,7 @@ const refusalOf = async (...args) => {
 test.each([
   ["CMYK JPEG", (picture) => picture.withIccProfile("cmyk").toColourspace("cmyk").jpeg().toBuffer()],
   ["16-bit TIFF", (picture) => picture.toColourspace("rgb16").tiff({ compression: "lzw" }).toBuffer()],
+  ["Lab TIFF", (picture) => picture.toColourspace("labq").tiff({ compression: "lzw" }).toBuffer()],
   ["WebP", (picture) => picture.webp().toBuffer()],
   ["AVIF", (picture) => picture.avif().toBuffer()],
   ["BMP", async (picture) => made("-frames:v 1", { input: await picture.png().toBuffer(), extension: "bmp" })],

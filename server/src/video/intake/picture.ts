@@ -68,7 +68,10 @@ async function measure({ path }: Source, mime: string): Promise<{ width: number;
 async function encode(input: string | Buffer, name: string, longSide: number) {
   try {
     // Many cameras write files that draw warnings and are whole, so only a real fault counts.
-    return await sharp(input, { limitInputPixels: LIMITS.picturePixels, failOn: "truncated", autoOrient: true })
+    const picture = sharp(input, { limitInputPixels: LIMITS.picturePixels, failOn: "truncated", autoOrient: true });
+    // sharp takes the packed fourth byte of an 8-bit Lab scan for transparency, unless it is converted first.
+    if ((await picture.metadata()).space === "lab") picture.pipelineColourspace("srgb");
+    return await picture
       .resize(longSide, longSide, { fit: "inside", withoutEnlargement: true })
       .flatten({ background: "white" })
       .jpeg({ quality: QUALITY, optimiseCoding: false })
