@@ -22,6 +22,13 @@ sharp.cache(false);
 
 type Source = Pick<Upload, "path" | "name">;
 
+interface Header {
+  width: number;
+  height: number;
+  exif?: Buffer;
+  space?: string;
+}
+
 export interface CleanPicture {
   jpeg: Buffer;
   width: number;
@@ -58,19 +65,19 @@ async function decodeHeic({ path, name }: Source, longSide: number): Promise<Buf
 
 const bitmapInput = (path: string) => [...options("-protocol_whitelist file -f bmp_pipe -i"), path];
 
-async function measure({ path }: Source, mime: string): Promise<{ width: number; height: number; exif?: Buffer }> {
+async function measure({ path }: Source, mime: string): Promise<Header> {
   if (mime !== "image/bmp") return sharp(path, { limitInputPixels: false, unlimited: true }).metadata();
   const size = await ffprobe([...options("-show_entries stream=width,height -of csv=p=0"), ...bitmapInput(path)]);
   const [width = 0, height = 0] = size.split(",").map(Number);
   return { width, height };
 }
 
-async function encode(input: string | Buffer, name: string, longSide: number) {
+async function encode(input: string | Buffer, name: string, longSide: number, space?: string) {
   try {
     // Many cameras write files that draw warnings and are whole, so only a real fault counts.
     const picture = sharp(input, { limitInputPixels: LIMITS.picturePixels, failOn: "truncated", autoOrient: true });
     // sharp takes the packed fourth byte of an 8-bit Lab scan for transparency, unless it is converted first.
-    if ((await picture.metadata()).space === "lab") picture.pipelineColourspace("srgb");
+    if (space === "lab") picture.pipelineColourspace("srgb");
     return await picture
       .resize(longSide, longSide, { fit: "inside", withoutEnlargement: true })
       .flatten({ background: "white" })
@@ -82,10 +89,10 @@ async function encode(input: string | Buffer, name: string, longSide: number) {
 }
 
 /** sharp reads neither HEIC nor the BMP of older scanners. */
-async function convert(source: Source, mime: string, longSide: number) {
+async function convert(source: Source, mime: string, longSide: number, space?: string) {
   const { path, name } = source;
   if (mime.startsWith("image/hei")) return encode(await decodeHeic(source, longSide), name, longSide);
-  if (mime !== "image/bmp") return encode(path, name, longSide);
+  if (mime !== "image/bmp") return encode(path, name, longSide, space);
   const tiff = `${path}.tiff`;
   try {
     await ffmpeg([...bitmapInput(path), ...options("-pix_fmt rgb24 -compression_algo raw -update 1"), tiff]);
@@ -101,9 +108,11 @@ async function convert(source: Source, mime: string, longSide: number) {
 export async function cleanPicture(source: Source, longSide = PHOTO_LONG_SIDE): Promise<CleanPicture> {
   const mime = await mimeOf(source.path);
   if (!isPicture(mime)) throw notPicture(source.name);
-  const { width, height, exif } = await measure(source, mime).catch(() => Promise.reject(damagedFile(source.name)));
+  const { width, height, exif, space } = await measure(source, mime).catch(() =>
+    Promise.reject(damagedFile(source.name)),
+  );
   if (width * height > LIMITS.picturePixels) throw tooManyPixels(source.name);
   const inTurn = width * height > HUGE_PIXELS ? hugePictures : usualPictures;
-  const { data, info } = await inTurn(() => convert(source, mime, longSide));
+  const { data, info } = await inTurn(() => convert(source, mime, longSide, space));
   return { jpeg: data, width: info.width, height: info.height, takenAt: takenAtOf(exif) };
 }
