@@ -9,7 +9,7 @@ import {
   serverFault,
   wholeList,
 } from "@memorial/domain";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { openThanksWith } from "@/features/thanks";
 import { HALL_ID, renderScreen, setOnline } from "@/test";
 import { CondolencesScreen, KeepsakeScreen, PasteVisitsScreen } from ".";
@@ -66,6 +66,15 @@ test("marks what is new and who is thanked, and tells the server what was seen",
   for (const text of ["1 new message", "New", "Thanked", "Messages 2"])
     expect(screen.getByText(text)).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Add visit" })).toBeNull();
+});
+
+test("what was read is not new at the next look, however slow the server's answer", async () => {
+  const app = await open(<CondolencesScreen />, { answers: [[markCondolencesSeen, () => new Promise(() => {})]] });
+  await waitFor(() => expect(app.requestsTo(markCondolencesSeen)).toHaveLength(1));
+  await act(async () => app.router.push("/elsewhere"));
+  await act(async () => app.router.back());
+  expect(await screen.findByText("Rest in peace.")).toBeOnTheScreen();
+  expect(screen.queryByText("1 new message")).toBeNull();
 });
 
 test("select all reaches the pages that are not loaded", async () => {

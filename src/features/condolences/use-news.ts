@@ -23,15 +23,19 @@ export function useNews(tab: CondolenceTab, newestSeq: number) {
   if (looking && summary && !before) setBefore(summary);
   if (!looking && before) setBefore(undefined);
 
-  const isUnmarked = online && before !== undefined && summary !== undefined && newestSeq > summary[tab].seenSeq;
+  const unmarked = online && before && summary && newestSeq > summary[tab].seenSeq ? summary : undefined;
   useEffect(() => {
-    if (!isUnmarked) return;
+    if (!unmarked) return;
+    const show = (marked: CondolenceSummary) =>
+      setResource(getCondolenceSummary, { params: { id } }, scopeOf(id), marked);
+    // On a slow network the next look may begin before the server has answered.
+    show({ ...unmarked, [tab]: { ...unmarked[tab], unseen: 0, seenSeq: newestSeq } });
     call(markCondolencesSeen, { params: { id }, body: { tab, seq: newestSeq } }).then(
-      (marked) => setResource(getCondolenceSummary, { params: { id } }, scopeOf(id), marked),
-      // The records then count as new once more at the next look.
+      show,
+      // The records then count as new once more, when the summary is next read.
       () => undefined,
     );
-  }, [id, tab, newestSeq, isUnmarked]);
+  }, [id, tab, newestSeq, unmarked]);
 
   return {
     counts: summary,
