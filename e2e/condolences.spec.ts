@@ -49,10 +49,12 @@ test("Acceptance 7: In-person visits", async ({ funeral, openApp }) => {
 
   await expect(page.getByRole("tab", { name: "조문 기록 2" })).toHaveAttribute("aria-selected", "true");
   await expect(cards(page).filter({ hasText: "방문 조문" })).toHaveCount(2);
-  expect(await recordsOf(funeral)).toMatchObject([
-    { kind: "inperson", name: "박영희", phone: null, relation: "이웃" },
-    { kind: "inperson", name: "김철수", phone: "01012345678", relation: "고교 동창", body: "화환 보내심" },
-  ]);
+  await expect
+    .poll(() => recordsOf(funeral))
+    .toMatchObject([
+      { kind: "inperson", name: "박영희", phone: null, relation: "이웃" },
+      { kind: "inperson", name: "김철수", phone: "01012345678", relation: "고교 동창", body: "화환 보내심" },
+    ]);
   await screenshot(page, "condolences-visits");
 
   await button(page, "김철수 님 기록 열기").click();
@@ -71,6 +73,9 @@ test("a guest's message arrives live, is hidden and shown, and leads to thanks",
   await post({ name: "이민정", relation: "직장 동료", body: "가족분들께만 전합니다. 힘내세요.", familyOnly: true });
   const page = await openApp(funeral.family, `/hall/${funeral.hall.id}/condolences`);
   await expect(page.getByText("새 추모 글 1건")).toBeVisible();
+  await expect
+    .poll(async () => (await funeral.family.get(`/halls/${funeral.hall.id}/condolences/summary`)).body.message.unseen)
+    .toBe(0);
   await page.getByRole("tab", { name: "홈" }).click();
   await page.getByRole("tab", { name: "조문", exact: true }).click();
   await expect(page.getByText("새 추모 글 1건")).toBeHidden();

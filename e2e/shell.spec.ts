@@ -32,6 +32,8 @@ test("a family is turned away from the staff's screens", async ({ funeral, openA
 
 test("Back works on a screen opened by its link", async ({ funeral, openApp }) => {
   const page = await openApp(funeral.admin, `/hall/${funeral.hall.id}/deliveries`);
+  // Until the hall has loaded, Back leads out of it.
+  await expect(page.getByRole("heading", { name: "배송 현황", level: 1 })).toBeVisible();
   await page.getByRole("button", { name: "뒤로" }).click();
   await expect(page).toHaveURL(`/app/hall/${funeral.hall.id}`);
   await page.getByRole("button", { name: "뒤로" }).click();
