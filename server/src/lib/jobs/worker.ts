@@ -27,6 +27,8 @@ export function startWorker(ctx: Context, queues: Queue[]): { stop(): Promise<vo
 
   async function perform(queue: Queue, job: PgBoss.JobWithMetadata) {
     try {
+      // A job that was being fetched as the stop came would never hear of it.
+      stopping.signal.throwIfAborted();
       await queue.run(ctx, job.data, { signal: stopping.signal, isLast: job.retryCount >= job.retryLimit });
     } catch (err) {
       if (stopping.signal.aborted) return handBack(queue, job);

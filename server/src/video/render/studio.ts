@@ -32,8 +32,7 @@ export class Studio {
       const borrowed = piece.type === "segment" && !piece.next ? idleSlots : 0;
       return Math.min(MOST_THREADS, Math.ceil(cores / sideBySide) + borrowed);
     }
-    const workers = new Workers(folder);
-    closing.addEventListener("abort", () => workers.stop());
+    const workers = new Workers(folder, closing);
     this.cache = new PieceCache(folder);
     this.scheduler = new Scheduler({
       slots,

@@ -28,22 +28,25 @@ function ask(worker: ChildProcess, request: PieceRequest): Promise<PieceReply> {
   });
 }
 
-/** The child processes that make pieces. They start when needed and end when idle. */
+/** The child processes that make pieces. They start when needed, and end when idle or once `closing` is aborted. */
 export class Workers {
   private readonly all = new Set<ChildProcess>();
   private readonly idle = new Map<ChildProcess, NodeJS.Timeout>();
 
-  constructor(private readonly cacheFolder: string) {}
+  constructor(
+    private readonly cacheFolder: string,
+    private readonly closing: AbortSignal,
+  ) {
+    closing.addEventListener("abort", () => this.all.forEach((worker) => this.dismiss(worker)));
+  }
 
   async make(request: PieceRequest): Promise<void> {
+    // A process started after the others were dismissed would keep this one from exiting.
+    this.closing.throwIfAborted();
     const worker = this.take();
     const { fault } = await ask(worker, request);
     this.idle.set(worker, setTimeout(() => this.dismiss(worker), IDLE_MS).unref());
     if (fault) throw new RenderFault(fault.reason, fault.message, fault.file);
-  }
-
-  stop(): void {
-    this.all.forEach((worker) => this.dismiss(worker));
   }
 
   private take(): ChildProcess {
