@@ -33,6 +33,9 @@ const brokenWords = (page) =>
     return broken;
   });
 
+/** A list, since in one object a public page would replace the screen of the same name. */
+const everyAddress = (hall, publicPages) => [...Object.entries(screensOf(hall)), ...Object.entries(publicPages)];
+
 async function visit(page, address) {
   await page.goto(address);
   await expect(page.getByRole("heading", { level: 1 }).first()).toBeVisible();
@@ -52,7 +55,7 @@ test("every screen of a filled hall fits a narrow phone, and is accessible", asy
   test.slow();
   const { hall, admin, publicPages } = await fillHall(server);
   const page = await openApp(admin);
-  for (const [name, address] of Object.entries({ ...screensOf(hall), ...publicPages }))
+  for (const [name, address] of everyAddress(hall, publicPages))
     await test.step(name, async () => {
       await visit(page, address);
       await expectAccessible(page);
@@ -69,7 +72,7 @@ for (const role of ["family", "admin"])
     await page.addInitScript(() => Object.assign(navigator, { contacts: {} }));
     await visit(page, screensOf(hall).home);
     await expect(page.getByText(hall.room, { exact: true })).toHaveCSS("font-size", "34px");
-    for (const [name, address] of Object.entries({ ...screensOf(hall), ...publicPages })) {
+    for (const [name, address] of everyAddress(hall, publicPages)) {
       if (role === "family" && STAFF_SCREENS.includes(name)) continue;
       await visit(page, address);
       expect.soft([...(await faultyWords(page)), ...(await brokenWords(page))], name).toEqual([]);
